@@ -1,0 +1,23 @@
+export const people = {
+  me: 'Me',
+  partner: 'Partner',
+  sectionTitle: 'People',
+  answersTitle: 'My answers',
+  editAnswers: 'Answers, permits and trips',
+  notAnswered: 'Not answered',
+  notFiled: 'Not filed',
+  noneEntered: 'None entered',
+  birthDateUnused: 'Only needed if you lived here before 18',
+  swissSpouse: 'Swiss spouse',
+  swissPartner: 'Swiss partner',
+  filedOn: 'Filed on {{date, date}}',
+  tripCount_one: '1 trip',
+  tripCount_other: '{{count, number}} trips',
+  sections: { residence: 'Residence', route: 'Route' },
+  rows: {
+    permits: 'Permits',
+    trips: 'Trips and stays abroad',
+    maritalStatus: 'Marital status',
+    filing: 'Application',
+  },
+};

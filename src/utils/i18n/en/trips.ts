@@ -1,0 +1,113 @@
+export const trips = {
+  title: 'My trips',
+  add: 'Add trip',
+  unnamed: 'Stay abroad',
+  kinds: {
+    visit: { label: 'Holiday or visit', description: 'Any stay abroad for your own reasons' },
+    workOrStudy: {
+      label: 'Work or study',
+      description: 'Sent by your employer, or in education or training',
+    },
+    deregistered: { label: 'Moved away', description: 'You deregistered from Switzerland' },
+  },
+  phases: { past: 'Past', underWay: 'Under way', planned: 'Planned' },
+  longest: 'Longest stay abroad',
+  ofLimit_one: 'day of the {{limit}}-day limit',
+  ofLimit_other: 'days of the {{limit}}-day limit',
+  overLimit: 'days, over the {{limit}}-day limit',
+  since: 'Since {{date, date}}',
+  notCounted: 'not counted yet',
+  shared: 'both of you',
+  interrupts: 'interrupts residence',
+  beforeArrival: 'before you arrived',
+  empty: {
+    title: 'No trips yet',
+    body: 'Add your days abroad to make your count exact. You can also try out a trip before you book it.',
+  },
+  form: {
+    newTitle: 'New trip',
+    editTitle: 'Edit trip',
+    destination: 'Destination',
+    destinationPlaceholder: 'Country or city',
+    startDate: 'First day away',
+    endDate: 'Last day away',
+    stillAway: 'I’m still away',
+    stillAwayDescription: 'And I don’t know my last day yet',
+    kind: 'Reason',
+    participants: 'Who goes',
+    hint: 'The day you leave and the day you return both count as days abroad.',
+    save: 'Save trip',
+    delete: 'Delete trip',
+    deleteTitle: 'Delete this trip?',
+    deleteBody: '{{trip}} will be removed.',
+    deleteSharedBody: '{{trip}} will be removed for both of you.',
+  },
+  preview: {
+    daysAbroad_one: 'day abroad',
+    daysAbroad_other: 'days abroad',
+    sixMonthLimit: 'Six-month limit · {{limit}}',
+    workOrStudyLimit: 'Limit for work or study · {{limit}}',
+    limitLabel: '{{days}} days abroad against a limit of {{limit}}',
+    merged: 'Counted as one stay with the trips it touches.',
+    countedToday: 'Days counted today',
+    recentToday: 'Last 5 years',
+    projection: 'Projection',
+    includesPlans: 'This projection includes your other planned trips.',
+    unchanged: '{{value}}, unchanged',
+    changed: '{{before}} → {{after}}',
+    noProjection: 'No date',
+    complete: 'Complete',
+    noArrival: 'Add an arrival date to see what this does to the count.',
+    beforeArrival: 'This trip ends before the arrival date, so it changes nothing.',
+  },
+  warnings: {
+    interruption: {
+      title: 'This trip would interrupt your residence',
+      startedTitle: 'This trip interrupts your residence',
+      avoidable:
+        'Your continuous count would restart. Be back by {{date, date}} to stay within the limit.',
+      unavoidable:
+        'Your continuous count restarts, and your earlier years stay in the total. The last safe return was {{date, date}}.',
+      deregistered:
+        'Residence ends when you deregister, however short the stay. Your earlier years stay in the total.',
+    },
+    permitLapse: {
+      title: 'Your permit could lapse',
+      sixMonths: 'A permit ends after six months abroad, even for work or study.',
+      threeMonths: 'An L permit ends after three months abroad.',
+      deregistered: 'A permit ends when you deregister.',
+      returnBy: 'Be back by {{date, date}} to keep it.',
+      preserveC:
+        'Before six months have passed, you can ask your migration office to preserve your C permit.',
+      askOffice: 'Check with your migration office.',
+    },
+    frequentAbsences: {
+      title: '{{count}} days abroad within one year',
+      body: 'Your trips add up to more than six months. Short visits home may not restart the clock, so check with your migration office.',
+    },
+    spansDeadline: {
+      permitEnd: {
+        title: 'Your permit card ends during this trip',
+        body: 'It is valid until {{date, date}}. Ask your migration office about renewal before you leave.',
+      },
+      renewalDeadline: {
+        title: 'Your extension deadline falls in this trip',
+        body: 'The deadline is {{date, date}}. Talk to your migration office before you leave.',
+      },
+      replyDeadline: {
+        title: 'A reply is due during this trip',
+        body: 'The deadline is {{date, date}}. Reply before you leave, or ask for more time.',
+      },
+    },
+    longAbsence: {
+      title: 'This is close to the six-month limit',
+      body: 'The last safe return date is {{date, date}}. Keep your tickets as proof.',
+    },
+    overlap: {
+      title: 'This overlaps another trip',
+      body: '{{trip}} shares days with it. We subtract each day only once. Check your dates.',
+      more_one: 'It overlaps one more trip too.',
+      more_other: 'It overlaps {{count, number}} more trips too.',
+    },
+  },
+};

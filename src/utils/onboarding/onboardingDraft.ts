@@ -1,0 +1,84 @@
+import { addDays, type IsoDate } from '../dates/isoDate';
+import { EMPTY_ANSWERS, isMarriedToSwiss, type PersonAnswers } from '../people/person';
+import type { PermitInput } from '../permits/permit';
+import type { TripFacts } from '../trips/trip';
+
+/** What onboarding has collected so far. Nothing is stored before the last question. */
+export interface OnboardingDraft {
+  answers: PersonAnswers;
+  currentPermit: PermitInput | null;
+  earlierPermits: PermitInput[];
+  longAbsences: Required<TripFacts>[];
+}
+
+export const EMPTY_DRAFT: OnboardingDraft = {
+  answers: EMPTY_ANSWERS,
+  currentPermit: null,
+  earlierPermits: [],
+  longAbsences: [],
+};
+
+export const ONBOARDING_STEPS = [
+  'name',
+  'arrival',
+  'permit',
+  'earlierPermits',
+  'longAbsences',
+  'birthDate',
+  'canton',
+  'maritalStatus',
+  'swissSpouse',
+  'filing',
+] as const;
+
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
+/** The steps whose answers are stored on the person. */
+export type AnswerStep = Exclude<OnboardingStep, 'permit' | 'earlierPermits' | 'longAbsences'>;
+
+/** The days from arrival to the day before the current permit, or null if there are none. */
+export function getEarlierPermitGap({
+  answers: { arrivalDate },
+  currentPermit,
+}: OnboardingDraft): { startDate: IsoDate; endDate: IsoDate } | null {
+  if (!arrivalDate || !currentPermit || currentPermit.startDate <= arrivalDate) return null;
+  return { startDate: arrivalDate, endDate: addDays(currentPermit.startDate, -1) };
+}
+
+export function listOnboardingSteps(draft: OnboardingDraft): OnboardingStep[] {
+  return ONBOARDING_STEPS.filter((step) => {
+    if (step === 'earlierPermits') return getEarlierPermitGap(draft) !== null;
+    if (step === 'swissSpouse') return isMarriedToSwiss(draft.answers);
+    return true;
+  });
+}
+
+/** Leaves out `earlierPermits` if a changed answer has removed their question. */
+export function listDraftPermits(draft: OnboardingDraft): PermitInput[] {
+  if (!draft.currentPermit) return [];
+  return [...(getEarlierPermitGap(draft) ? draft.earlierPermits : []), draft.currentPermit];
+}
+
+export const SKIPPED_ANSWERS: Record<AnswerStep, Partial<PersonAnswers>> = {
+  name: { name: null },
+  arrival: { arrivalDate: null },
+  birthDate: { birthDate: null },
+  canton: { canton: null },
+  maritalStatus: { maritalStatus: null, hasSwissSpouse: null },
+  swissSpouse: { marriageDate: null, spouseCitizenshipOrigin: null },
+  filing: { filedDate: null, filedCanton: null },
+};
+
+export function isStepAnswered(answers: PersonAnswers, step: AnswerStep): boolean {
+  return Object.entries(answers).some(
+    ([key, value]) => key in SKIPPED_ANSWERS[step] && value !== null,
+  );
+}
+
+/** Clears what `step` asks, which the user may have answered before going back. */
+export function skipOnboardingStep(draft: OnboardingDraft, step: OnboardingStep): OnboardingDraft {
+  if (step === 'permit') return { ...draft, currentPermit: null };
+  if (step === 'earlierPermits') return { ...draft, earlierPermits: [] };
+  if (step === 'longAbsences') return { ...draft, longAbsences: [] };
+  return { ...draft, answers: { ...draft.answers, ...SKIPPED_ANSWERS[step] } };
+}

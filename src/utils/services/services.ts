@@ -1,0 +1,22 @@
+import type { AppDatabase } from '../database/database';
+
+/** View preferences. Records belong in the database, which is backed up. */
+export interface Preferences {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+/** Everything that touches the device. Each entry point passes its own implementation to `<App>`. */
+export interface Services {
+  openDatabase: () => Promise<AppDatabase>;
+  preferences: Preferences;
+  getNow: () => Date;
+  createId: () => string;
+  openExternalUrl: (url: string) => Promise<void>;
+  /** Takes over Android's back button, and returns the function that releases it. */
+  addBackButtonListener: (listener: () => void) => () => void;
+  hideSplashScreen: () => void;
+  /** Writes to the local log only. */
+  logError: (error: unknown) => void;
+}

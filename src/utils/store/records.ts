@@ -1,0 +1,23 @@
+import type { AppDatabase } from '../database/database';
+import { selectDismissedStepRows } from '../database/queries/dismissedSteps';
+import { selectDocumentRows } from '../database/queries/documents';
+import { selectLetterRows } from '../database/queries/letters';
+import { selectPersonRows } from '../database/queries/people';
+import { selectPermitRows } from '../database/queries/permits';
+import { selectRequirementMarkRows } from '../database/queries/requirementMarks';
+import { selectTripRows } from '../database/queries/trips';
+
+/** Reads the stored records that the app keeps in memory. */
+export function loadRecords(database: AppDatabase) {
+  return {
+    people: selectPersonRows(database),
+    permits: selectPermitRows(database),
+    trips: selectTripRows(database),
+    requirementMarks: selectRequirementMarkRows(database),
+    documents: selectDocumentRows(database),
+    letters: selectLetterRows(database),
+    dismissedSteps: selectDismissedStepRows(database),
+  };
+}
+
+export type Records = ReturnType<typeof loadRecords>;

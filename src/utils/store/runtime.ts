@@ -1,0 +1,38 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { migrateDatabase, type AppDatabase } from '../database/database';
+import type { IsoDate } from '../dates/isoDate';
+import { toLocalDate } from '../dates/localDate';
+import type { Services } from '../services/services';
+import { loadRecords, type Records } from './records';
+import { loadViewPreferences, type ViewPreferences } from './viewPreferences';
+
+export interface AppState extends Records, ViewPreferences {
+  today: IsoDate;
+}
+
+/** The first parameter of every action. An action writes to `database`, and then updates `store`. */
+export interface Runtime {
+  services: Services;
+  database: AppDatabase;
+  store: StoreApi<AppState>;
+}
+
+/** Rejects if the database cannot be opened, migrated or read. It never deletes anything. */
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const [database, viewPreferences] = await Promise.all([
+    services.openDatabase(),
+    loadViewPreferences(services),
+  ]);
+  await migrateDatabase(database);
+  const store = createStore<AppState>(() => ({
+    ...loadRecords(database),
+    ...viewPreferences,
+    today: toLocalDate(services.getNow()),
+  }));
+  return { services, database, store };
+}
+
+export function refreshToday({ services, store }: Runtime): void {
+  const today = toLocalDate(services.getNow());
+  if (today !== store.getState().today) store.setState({ today });
+}

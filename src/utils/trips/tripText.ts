@@ -1,0 +1,18 @@
+import { formatDateRange } from '../dates/formatDate';
+import { t } from '../i18n/i18n';
+import type { Trip } from './trip';
+
+export function getTripName({ destination, kind }: Trip): string {
+  return (
+    destination || t(kind === 'deregistered' ? 'trips.kinds.deregistered.label' : 'trips.unnamed')
+  );
+}
+
+export function formatTripDates({ startDate, endDate }: Trip): string {
+  return endDate ? formatDateRange(startDate, endDate) : t('trips.since', { date: startDate });
+}
+
+/** "Porto (3 – 6 Apr 2027)" */
+export function describeTrip(trip: Trip): string {
+  return `${getTripName(trip)} (${formatTripDates(trip)})`;
+}

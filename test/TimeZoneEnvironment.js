@@ -1,0 +1,24 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Runs a test file with the process in `testEnvironmentOptions.timeZone`. */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.timeZone = config.projectConfig.testEnvironmentOptions.timeZone;
+    this.originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  }
+
+  async setup() {
+    await super.setup();
+    process.env.TZ = this.timeZone;
+    const actualTimeZone = this.global.Intl.DateTimeFormat().resolvedOptions().timeZone;
+    if (actualTimeZone !== this.timeZone) {
+      throw new Error(`Expected timeZone ${this.timeZone}, got ${actualTimeZone}`);
+    }
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};

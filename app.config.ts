@@ -1,0 +1,40 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'ch.passweg.app';
+const BRAND_RED = '#D0202A';
+
+const config: ExpoConfig = {
+  name: 'Passweg',
+  slug: 'passweg',
+  scheme: 'passweg',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_RED,
+    },
+  },
+  plugins: [
+    'expo-font',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: BRAND_RED,
+        dark: { image: './assets/images/splash-icon.png', backgroundColor: '#A81821' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,16 @@
+import { residenceScenarios } from './residenceScenarios';
+import type { Scenario } from './scenario';
+
+const SCENARIOS: Record<string, Scenario> = {
+  ...residenceScenarios,
+};
+
+export function getScenario(name: string): Scenario {
+  const scenario = SCENARIOS[name];
+  if (!scenario) {
+    throw new Error(
+      `Unknown scenario "${name}". Expected one of: ${Object.keys(SCENARIOS).join(', ')}`,
+    );
+  }
+  return scenario;
+}

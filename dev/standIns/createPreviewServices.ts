@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { toLocalNoon } from '../../src/utils/dates/localDate';
+import type { Services } from '../../src/utils/services/services';
+import { previewOptions } from '../previewOptions';
+import { SCENARIO_DATE } from '../scenarios/scenario';
+import { openPreviewDatabase } from './openPreviewDatabase';
+
+/** A running clock that starts at noon of the `today` option, if there is one. */
+function createClock(): () => Date {
+  const date =
+    previewOptions.get('today') ?? (previewOptions.has('scenario') ? SCENARIO_DATE : null);
+  const offset = date ? toLocalNoon(date).getTime() - Date.now() : 0;
+  return () => new Date(Date.now() + offset);
+}
+
+/** The Escape key stands in for Android's back button. */
+function createBackButton(): Services['addBackButtonListener'] {
+  const listeners = new Set<() => void>();
+  document.addEventListener('keydown', (event) => {
+    if (event.key === 'Escape') [...listeners].at(-1)?.();
+  });
+  return (listener) => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  };
+}
+
+export function createPreviewServices(): Services {
+  const services: Services = {
+    openDatabase: () => openPreviewDatabase(services),
+    preferences: AsyncStorage,
+    getNow: createClock(),
+    createId: () => crypto.randomUUID(),
+    openExternalUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+    addBackButtonListener: createBackButton(),
+    hideSplashScreen: () => {},
+    logError: (error) => console.warn(error),
+  };
+  return services;
+}

@@ -1,0 +1,6 @@
+import type { NativeComponents } from '../../src/components/native/nativeComponents';
+import { PreviewDatePicker } from './PreviewDatePicker';
+
+export const previewComponents: NativeComponents = {
+  DatePicker: PreviewDatePicker,
+};

@@ -1,0 +1,67 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { EditAnswerScreen } from '../onboarding/EditAnswerScreen';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { WelcomeScreen } from '../onboarding/WelcomeScreen';
+import { PersonScreen } from '../people/PersonScreen';
+import { PermitFormScreen } from '../permits/PermitFormScreen';
+import { PermitRenewalScreen } from '../permits/PermitRenewalScreen';
+import { PermitsScreen } from '../permits/PermitsScreen';
+import { ResidenceScreen } from '../residence/ResidenceScreen';
+import { useAppStore } from '../runtime/useRuntime';
+import { TripFormScreen } from '../trips/TripFormScreen';
+import { TripsScreen } from '../trips/TripsScreen';
+import { useColors } from '../ui/useColors';
+import { linking } from './linking';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// Not `presentation: 'modal'`: on iOS, sheets and toasts would open behind a native modal.
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+export function RootNavigator() {
+  const { background, surface, text, border, accent } = useColors();
+  const hasPerson = useAppStore((state) => state.people.length > 0);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { background, text, border, card: surface, primary: accent, notification: accent },
+    }),
+    [background, surface, text, border, accent],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasPerson ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Person" component={PersonScreen} />
+            <Stack.Screen name="Residence" component={ResidenceScreen} />
+            <Stack.Screen name="Permits" component={PermitsScreen} />
+            <Stack.Screen name="Trips" component={TripsScreen} />
+            <Stack.Group screenOptions={FORM_OPTIONS}>
+              <Stack.Screen name="EditAnswer" component={EditAnswerScreen} />
+              <Stack.Screen name="PermitForm" component={PermitFormScreen} />
+              <Stack.Screen name="PermitRenewal" component={PermitRenewalScreen} />
+              <Stack.Screen name="TripForm" component={TripFormScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        {/* Open with and without a person. The key closes them when that changes. */}
+        <Stack.Group navigationKey={String(hasPerson)}>
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            options={{ gestureEnabled: false }}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

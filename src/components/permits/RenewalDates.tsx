@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { formatDate, formatShortDate } from '../../utils/dates/formatDate';
+import { getYear, type IsoDate } from '../../utils/dates/isoDate';
+import { formatRelativeDate } from '../../utils/i18n/formatDuration';
+import type { PermitRenewal } from '../../utils/permits/permitRenewal';
+import { useToday } from '../runtime/useRuntime';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+function CountdownDate({ label, date }: { label: string; date: IsoDate }) {
+  const today = useToday();
+  return (
+    <Column accessible>
+      <Text preset="caption" color="textMuted">
+        {label}
+      </Text>
+      <Text preset="secondaryStrong">
+        {getYear(date) === getYear(today) ? formatShortDate(date) : formatDate(date)}
+      </Text>
+      <Text preset="caption" color="textMuted">
+        {formatRelativeDate(date, today)}
+      </Text>
+    </Column>
+  );
+}
+
+export function RenewalDates({ renewal: { permit, endDate, window } }: { renewal: PermitRenewal }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <Row justify="space-between" wrap>
+      {window && (
+        <>
+          <CountdownDate
+            label={t(
+              `permits.renewal.${window.openingDate < today ? 'windowOpened' : 'windowOpens'}`,
+            )}
+            date={window.openingDate}
+          />
+          <CountdownDate label={t('permits.renewal.deadline')} date={window.deadline} />
+        </>
+      )}
+      <CountdownDate
+        label={t(`permits.renewal.${permit.type === 'C' ? 'cardEnds' : 'permitEnds'}`)}
+        date={endDate}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Services } from '../../utils/services/services';
+import { createRuntime, type Runtime } from '../../utils/store/runtime';
+import { watchToday } from '../../utils/store/watchToday';
+import { fontAssets } from '../../utils/theme/fonts';
+import { RecoveryScreen } from './RecoveryScreen';
+import { RuntimeContext } from './useRuntime';
+
+type Startup = { status: 'loading' | 'failed' } | { status: 'ready'; runtime: Runtime };
+
+interface RuntimeProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+/** Keeps the splash screen up until the fonts and the stored records are loaded. */
+export function RuntimeProvider({ services, children }: RuntimeProviderProps) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [startup, setStartup] = useState<Startup>({ status: 'loading' });
+  const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
+
+  useEffect(() => {
+    if (startup.status !== 'loading') return;
+    createRuntime(services).then(
+      (runtime) => setStartup({ status: 'ready', runtime }),
+      (error: unknown) => {
+        services.logError(error);
+        setStartup({ status: 'failed' });
+      },
+    );
+  }, [services, startup]);
+
+  useEffect(
+    () => (startup.status === 'ready' ? watchToday(startup.runtime) : undefined),
+    [startup],
+  );
+
+  useEffect(() => {
+    if (!isLoading) services.hideSplashScreen();
+  }, [isLoading, services]);
+
+  if (isLoading) return null;
+  if (startup.status !== 'ready') {
+    return <RecoveryScreen cause="database" onRetry={() => setStartup({ status: 'loading' })} />;
+  }
+  return <RuntimeContext value={startup.runtime}>{children}</RuntimeContext>;
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { PeopleSection } from '../people/PeopleSection';
+import { Footnote } from '../ui/Footnote';
+import { Screen } from '../ui/Screen';
+import { TabHeader } from '../ui/ScreenHeader';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TabHeader title={t('tabs.Settings')} />}>
+      <PeopleSection />
+      <Footnote>{t('common.disclaimer')}</Footnote>
+    </Screen>
+  );
+}

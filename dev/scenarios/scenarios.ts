@@ -1,8 +1,12 @@
+import { eligibilityScenarios } from './eligibilityScenarios';
+import { filingScenarios } from './filingScenarios';
 import { residenceScenarios } from './residenceScenarios';
 import type { Scenario } from './scenario';
 
 const SCENARIOS: Record<string, Scenario> = {
   ...residenceScenarios,
+  ...eligibilityScenarios,
+  ...filingScenarios,
 };
 
 export function getScenario(name: string): Scenario {

@@ -1,9 +1,10 @@
 import { findNextStep } from '../../utils/eligibility/findNextStep';
 import { dismissNextStep } from '../../utils/store/personActions';
+import { getStepDestination } from '../navigation/getStepDestination';
 import { useOpenDestination } from '../navigation/useAppNavigation';
 import { useEligibility } from '../people/useCurrentPerson';
 import { useRunAction } from '../runtime/useRunAction';
-import { describeNextStep, getStepDestination } from './describeNextStep';
+import { describeNextStep } from './describeNextStep';
 import { Signpost } from './Signpost';
 
 export function NextStepCard() {
@@ -13,11 +14,9 @@ export function NextStepCard() {
   const step = findNextStep(eligibility);
   const { dismissalId } = step;
   const personId = eligibility.profile.person.id;
-  const text = describeNextStep(step);
-  if (!text) return null;
   return (
     <Signpost
-      {...text}
+      {...describeNextStep(step, eligibility)}
       onPress={() => openDestination(getStepDestination(step))}
       onDismiss={
         dismissalId

@@ -32,7 +32,7 @@ export function Signpost({ title, body, onPress, onDismiss }: SignpostProps) {
           <Text preset="heading" color="onBright" style={onDismiss && styles.dismissibleTitle}>
             {title}
           </Text>
-          <Text preset="secondary" color="onBright">
+          <Text preset="secondary" color="onBright" numberOfLines={4}>
             {body}
           </Text>
         </View>

@@ -1,7 +1,10 @@
+import { countDaysBetween } from '../../utils/dates/isoDate';
+import type { Eligibility } from '../../utils/eligibility/assessEligibility';
 import type { NextStep } from '../../utils/eligibility/findNextStep';
+import { formatReplyCountdown } from '../../utils/filing/letterText';
 import { t } from '../../utils/i18n/i18n';
 import type { PermitRenewal, RenewalWindow } from '../../utils/permits/permitRenewal';
-import type { Destination } from '../navigation/routes';
+import { getRequirementTitle } from '../../utils/requirements/requirementText';
 
 interface StepText {
   title: string;
@@ -31,9 +34,16 @@ function describeRenewal(
   return { title, body: t('nextStep.renewPermit.beforeWindow', { openingDate, deadline }) };
 }
 
-/** Null for a step that is not about residence. */
-export function describeNextStep(step: NextStep): StepText | null {
+export function describeNextStep(step: NextStep, eligibility: Eligibility): StepText {
   switch (step.kind) {
+    case 'replyToLetter':
+      return {
+        title: formatReplyCountdown(countDaysBetween(eligibility.today, step.letter.replyDeadline)),
+        body: t('nextStep.replyToLetter.body', {
+          summary: step.letter.summary,
+          date: step.letter.replyDeadline,
+        }),
+      };
     case 'returnInTime':
       return {
         title: t('nextStep.returnInTime.title', { date: step.date }),
@@ -48,33 +58,20 @@ export function describeNextStep(step: NextStep): StepText | null {
         title: t('nextStep.fillGaps.title'),
         body: t('nextStep.fillGaps.body', { count: step.assumedDays }),
       };
-    case 'confirmPermit':
-    case 'addArrival':
-    case 'addPermit':
-    case 'addWeddingDate':
-    case 'requestCPermit':
-    case 'addTrips':
-    case 'confirmYears':
+    case 'replaceDocument':
+      return { title: t('nextStep.replaceDocument.title'), body: step.document.fileName };
+    case 'markRequirement':
+    case 'meetRequirement':
+      return {
+        title: getRequirementTitle(step.requirementKind, eligibility),
+        body: t(`nextStep.${step.kind}.body`),
+      };
+    case 'readyToFile':
+      return {
+        title: t('eligibility.filing.readyTitle'),
+        body: t(`eligibility.filing.readyBody.${eligibility.route}`),
+      };
+    default:
       return { title: t(`nextStep.${step.kind}.title`), body: t(`nextStep.${step.kind}.body`) };
-    default:
-      return null;
-  }
-}
-
-export function getStepDestination(step: NextStep): Destination {
-  switch (step.kind) {
-    case 'returnInTime':
-    case 'addTrips':
-      return { name: 'Trips' };
-    case 'addArrival':
-      return { name: 'EditAnswer', params: { step: 'arrival' } };
-    case 'addWeddingDate':
-      return { name: 'EditAnswer', params: { step: 'swissSpouse' } };
-    case 'addPermit':
-      return { name: 'PermitForm' };
-    case 'confirmYears':
-      return { name: 'Residence' };
-    default:
-      return { name: 'Permits' };
   }
 }

@@ -1,6 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { EarlyCPermitScreen } from '../eligibility/EarlyCPermitScreen';
+import { RequirementNoteScreen } from '../eligibility/RequirementNoteScreen';
+import { RequirementScreen } from '../eligibility/RequirementScreen';
+import { RouteComparisonScreen } from '../eligibility/RouteComparisonScreen';
+import { DecisionFormScreen } from '../filing/DecisionFormScreen';
+import { FilingFormScreen } from '../filing/FilingFormScreen';
+import { FilingScreen } from '../filing/FilingScreen';
+import { LetterFormScreen } from '../filing/LetterFormScreen';
 import { EditAnswerScreen } from '../onboarding/EditAnswerScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { WelcomeScreen } from '../onboarding/WelcomeScreen';
@@ -43,11 +51,19 @@ export function RootNavigator() {
             <Stack.Screen name="Residence" component={ResidenceScreen} />
             <Stack.Screen name="Permits" component={PermitsScreen} />
             <Stack.Screen name="Trips" component={TripsScreen} />
+            <Stack.Screen name="RouteComparison" component={RouteComparisonScreen} />
+            <Stack.Screen name="EarlyCPermit" component={EarlyCPermitScreen} />
+            <Stack.Screen name="Requirement" component={RequirementScreen} />
+            <Stack.Screen name="Filing" component={FilingScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
               <Stack.Screen name="EditAnswer" component={EditAnswerScreen} />
               <Stack.Screen name="PermitForm" component={PermitFormScreen} />
               <Stack.Screen name="PermitRenewal" component={PermitRenewalScreen} />
               <Stack.Screen name="TripForm" component={TripFormScreen} />
+              <Stack.Screen name="RequirementNote" component={RequirementNoteScreen} />
+              <Stack.Screen name="FilingForm" component={FilingFormScreen} />
+              <Stack.Screen name="DecisionForm" component={DecisionFormScreen} />
+              <Stack.Screen name="LetterForm" component={LetterFormScreen} />
             </Stack.Group>
           </>
         ) : (

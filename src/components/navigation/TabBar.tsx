@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import House from 'lucide-react-native/icons/house';
+import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fontFamilies } from '../../utils/theme/fonts';
@@ -14,6 +15,7 @@ import type { TabParamList } from './routes';
 
 const TABS: { name: keyof TabParamList; icon: LucideIcon }[] = [
   { name: 'Dashboard', icon: House },
+  { name: 'Eligibility', icon: Route },
   { name: 'Settings', icon: CircleUserRound },
 ];
 

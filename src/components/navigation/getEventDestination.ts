@@ -9,7 +9,13 @@ export function getEventDestination(event: UpcomingEvent): Destination {
     case 'lastSafeReturn':
     case 'tripEnd':
       return { name: 'Trips' };
-    default:
+    case 'renewalWindowOpening':
+    case 'renewalDeadline':
+    case 'permitEnd':
       return { name: 'Permits' };
+    case 'replyDeadline':
+      return { name: 'Filing' };
+    case 'documentExpiry':
+      return { name: 'Requirement', params: { kind: event.document.requirementKind } };
   }
 }

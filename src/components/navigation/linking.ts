@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { REQUIREMENT_KINDS } from '../../utils/requirements/requirement';
 import type { RootStackParamList } from './routes';
 
 export const linking: LinkingOptions<RootStackParamList> = {
@@ -6,10 +7,13 @@ export const linking: LinkingOptions<RootStackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Dashboard: '', Settings: 'you' } },
+      Tabs: { screens: { Dashboard: '', Eligibility: 'path', Settings: 'you' } },
       Person: 'answers',
       Residence: 'residence',
       Permits: 'permits',
+      RouteComparison: 'route',
+      Requirement: `requirements/:kind(${REQUIREMENT_KINDS.join('|')})`,
+      Filing: 'filing',
       Trips: 'trips',
     },
   },

@@ -3,10 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import type { AnswerStep } from '../../utils/onboarding/onboardingDraft';
 import type { NaturalisationRoute } from '../../utils/people/person';
+import type { RequirementKind } from '../../utils/requirements/requirement';
 import type { TripKind } from '../../utils/trips/trip';
 
 export type TabParamList = {
   Dashboard: undefined;
+  Eligibility: undefined;
   Settings: undefined;
 };
 
@@ -21,6 +23,14 @@ export type RootStackParamList = {
   Permits: undefined;
   PermitForm: { permitId?: string; startDate?: IsoDate; endDate?: IsoDate } | undefined;
   PermitRenewal: { permitId: string };
+  RouteComparison: undefined;
+  EarlyCPermit: undefined;
+  Requirement: { kind: RequirementKind };
+  RequirementNote: { kind: RequirementKind };
+  Filing: undefined;
+  FilingForm: undefined;
+  DecisionForm: undefined;
+  LetterForm: { letterId: string } | undefined;
   Trips: undefined;
   TripForm:
     { tripId?: string; startDate?: IsoDate; endDate?: IsoDate; kind?: TripKind } | undefined;

@@ -1,13 +1,14 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../utils/people/getDisplayName';
+import { MAX_PERSON_COUNT } from '../../utils/people/person';
 import { updateViewPreferences } from '../../utils/store/viewPreferences';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAppStore, useRuntime } from '../runtime/useRuntime';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-import { IconTile } from '../ui/Tile';
+import { AddPersonRow } from './AddPersonRow';
+import { PersonAvatar } from './PersonAvatar';
 
 export function PeopleSection() {
   const { t } = useTranslation();
@@ -29,10 +30,13 @@ export function PeopleSection() {
             key={person.id}
             title={getDisplayName(person, people)}
             subtitle={t('people.editAnswers')}
-            leading={<IconTile icon={UserRound} tone="info" />}
+            leading={<PersonAvatar personId={person.id} />}
             onPress={() => openPerson(person.id)}
           />
         ))}
+        {people.length < MAX_PERSON_COUNT && (
+          <AddPersonRow onPress={() => navigation.navigate('Onboarding')} />
+        )}
       </RowGroup>
     </>
   );

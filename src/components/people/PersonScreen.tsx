@@ -1,44 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../utils/dates/formatDate';
-import { joinDetails } from '../../utils/i18n/joinDetails';
-import type { AnswerStep } from '../../utils/onboarding/onboardingDraft';
-import { isMarriedToSwiss } from '../../utils/people/person';
 import { sortPermits } from '../../utils/permits/permit';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import type { ScreenProps } from '../navigation/routes';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
+import { AnswerRow, MarriageRows } from './AnswerRows';
+import { DeletePersonButton } from './DeletePersonButton';
 import { PersonScreenHeader } from './PersonScreenHeader';
 import { useEligibility } from './useCurrentPerson';
 
-function AnswerRow({
-  step,
-  title,
-  answer,
-}: {
-  step: AnswerStep;
-  title: string;
-  answer: string | null;
-}) {
+export function PersonScreen({ navigation }: ScreenProps<'Person'>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <ListRow
-      title={title}
-      subtitle={answer ?? t('people.notAnswered')}
-      onPress={() => navigation.navigate('EditAnswer', { step })}
-    />
-  );
-}
-
-export function PersonScreen() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { person, permits, trips } = useEligibility().profile;
-  const { arrivalDate, birthDate, canton, maritalStatus, marriageDate, filedDate } = person;
+  const { arrivalDate, birthDate, canton, filedDate } = person;
   const permitNames = sortPermits(permits).map(({ type }) => t(`permits.types.${type}.name`));
-  const spouseText = t(maritalStatus === 'married' ? 'people.swissSpouse' : 'people.swissPartner');
 
   return (
     <Screen header={<PersonScreenHeader title={t('people.answersTitle')} />}>
@@ -81,30 +58,14 @@ export function PersonScreen() {
 
       <SectionHeader title={t('people.sections.route')} />
       <RowGroup>
-        <AnswerRow
-          step="maritalStatus"
-          title={t('people.rows.maritalStatus')}
-          answer={
-            maritalStatus &&
-            joinDetails(
-              t(`onboarding.maritalStatus.options.${maritalStatus}`),
-              person.hasSwissSpouse && spouseText,
-            )
-          }
-        />
-        {isMarriedToSwiss(person) && (
-          <AnswerRow
-            step="swissSpouse"
-            title={t('onboarding.swissSpouse.dateLabel')}
-            answer={marriageDate && formatDate(marriageDate)}
-          />
-        )}
-        <AnswerRow
-          step="filing"
-          title={t('people.rows.filing')}
-          answer={filedDate ? t('people.filedOn', { date: filedDate }) : t('people.notFiled')}
+        <MarriageRows person={person} />
+        <ListRow
+          title={t('filing.title')}
+          subtitle={filedDate ? t('people.filedOn', { date: filedDate }) : t('people.notFiled')}
+          onPress={() => navigation.navigate('Filing')}
         />
       </RowGroup>
+      <DeletePersonButton />
     </Screen>
   );
 }

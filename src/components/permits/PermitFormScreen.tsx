@@ -4,14 +4,12 @@ import * as v from 'valibot';
 import { createPermitSchema } from '../../utils/permits/permitSchemas';
 import { addPermit, deletePermit, updatePermit } from '../../utils/store/permitActions';
 import type { ScreenProps } from '../navigation/routes';
-import { PersonScreenHeader } from '../people/PersonScreenHeader';
+import { PersonFormScreen } from '../people/PersonFormScreen';
 import { useEligibility } from '../people/useCurrentPerson';
-import { Button } from '../ui/Button';
 import { DeleteButton } from '../ui/DeleteButton';
 import { Footnote } from '../ui/Footnote';
 import { useAppForm } from '../ui/form/useAppForm';
-import { useDiscardGuard, useFormExit } from '../ui/form/useFormExit';
-import { Screen } from '../ui/Screen';
+import { useFormExit } from '../ui/form/useFormExit';
 import { PermitFields } from './PermitFields';
 
 export function PermitFormScreen({ route: { params } }: ScreenProps<'PermitForm'>) {
@@ -34,17 +32,13 @@ export function PermitFormScreen({ route: { params } }: ScreenProps<'PermitForm'
           : addPermit(runtime, profile.person.id, permit),
       ),
   });
-  useDiscardGuard(form, formExit);
 
   return (
-    <Screen
-      header={
-        <PersonScreenHeader
-          exit="close"
-          title={t(storedPermit ? 'permits.form.editTitle' : 'permits.form.newTitle')}
-        />
-      }
-      footer={<Button label={t('permits.form.save')} onPress={form.handleSubmit} />}
+    <PersonFormScreen
+      form={form}
+      formExit={formExit}
+      title={t(storedPermit ? 'permits.form.editTitle' : 'permits.form.newTitle')}
+      submitLabel={t('permits.form.save')}
     >
       <PermitFields form={form} fields="permit" />
       <form.Subscribe selector={(state) => state.values.permit.type}>
@@ -65,6 +59,6 @@ export function PermitFormScreen({ route: { params } }: ScreenProps<'PermitForm'
           }
         />
       )}
-    </Screen>
+    </PersonFormScreen>
   );
 }

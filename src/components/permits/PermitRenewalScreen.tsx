@@ -3,14 +3,12 @@ import { addYears } from '../../utils/dates/isoDate';
 import { createRenewalSchema } from '../../utils/permits/permitSchemas';
 import { updatePermit } from '../../utils/store/permitActions';
 import type { ScreenProps } from '../navigation/routes';
-import { PersonScreenHeader } from '../people/PersonScreenHeader';
+import { PersonFormScreen } from '../people/PersonFormScreen';
 import { useAppStore, useToday } from '../runtime/useRuntime';
-import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { useAppForm } from '../ui/form/useAppForm';
-import { useDiscardGuard, useFormExit } from '../ui/form/useFormExit';
+import { useFormExit } from '../ui/form/useFormExit';
 import { Introduction } from '../ui/Introduction';
-import { Screen } from '../ui/Screen';
 import { getEndDateLabel } from './permitText';
 
 /** Asks for a renewed permit's new end date, and keeps its start date. */
@@ -28,13 +26,9 @@ export function PermitRenewalScreen({ route }: ScreenProps<'PermitRenewal'>) {
     onSubmit: (changes) =>
       formExit.saveAndClose((runtime) => updatePermit(runtime, permit, changes)),
   });
-  useDiscardGuard(form, formExit);
 
   return (
-    <Screen
-      header={<PersonScreenHeader exit="close" title={t('permits.renewal.renewedTitle')} />}
-      footer={<Button label={t('common.save')} onPress={form.handleSubmit} />}
-    >
+    <PersonFormScreen form={form} formExit={formExit} title={t('permits.renewal.renewedTitle')}>
       <Introduction
         title={t('permits.renewal.renewedQuestion')}
         body={t('permits.renewal.renewedBody', { date: permit.startDate })}
@@ -46,6 +40,6 @@ export function PermitRenewalScreen({ route }: ScreenProps<'PermitRenewal'>) {
           )}
         </form.AppField>
       </RowGroup>
-    </Screen>
+    </PersonFormScreen>
   );
 }

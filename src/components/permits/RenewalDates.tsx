@@ -9,16 +9,16 @@ import { Text } from '../ui/Text';
 
 function CountdownDate({ label, date }: { label: string; date: IsoDate }) {
   const today = useToday();
+  const dateText = getYear(date) === getYear(today) ? formatShortDate(date) : formatDate(date);
+  const relativeText = formatRelativeDate(date, today);
   return (
-    <Column accessible>
+    <Column accessible role="group" aria-label={`${label}: ${dateText}, ${relativeText}`}>
       <Text preset="caption" color="textMuted">
         {label}
       </Text>
-      <Text preset="secondaryStrong">
-        {getYear(date) === getYear(today) ? formatShortDate(date) : formatDate(date)}
-      </Text>
+      <Text preset="secondaryStrong">{dateText}</Text>
       <Text preset="caption" color="textMuted">
-        {formatRelativeDate(date, today)}
+        {relativeText}
       </Text>
     </Column>
   );

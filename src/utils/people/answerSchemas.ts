@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { areDatesInOrder, createPastDateSchema } from '../dates/dateSchemas';
 import type { IsoDate } from '../dates/isoDate';
+import { createFilingSchema } from '../filing/filingSchemas';
 import { t } from '../i18n/i18n';
 import { CANTON_CODES } from './cantons';
 import { MARITAL_STATUSES, SPOUSE_CITIZENSHIP_ORIGINS, type PersonAnswers } from './person';
@@ -67,16 +68,6 @@ export function createSpouseAnswerSchema({ birthDate }: PersonAnswers, today: Is
       ),
     ),
     spouseCitizenshipOrigin: v.nullable(v.picklist(SPOUSE_CITIZENSHIP_ORIGINS)),
-  });
-}
-
-export function createFilingSchema({ arrivalDate }: PersonAnswers, today: IsoDate) {
-  return v.object({
-    filedDate: v.pipe(
-      createPastDateSchema(today),
-      v.check((date) => areDatesInOrder(arrivalDate, date), t('validation.filingBeforeArrival')),
-    ),
-    filedCanton: cantonSchema,
   });
 }
 

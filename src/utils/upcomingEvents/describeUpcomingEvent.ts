@@ -25,6 +25,9 @@ export function describeUpcomingEvent(event: UpcomingEvent): { title: string; de
         detail: t('upcoming.letterOf', { date: event.letter.receivedOn }),
       };
     case 'documentExpiry':
-      return { title: t('upcoming.documentExpiry', { name: event.document.fileName }), detail: '' };
+      return {
+        title: t('upcoming.documentExpiry', { name: event.document.fileName }),
+        detail: t(`requirements.${event.document.requirementKind}.name`),
+      };
   }
 }

@@ -16,7 +16,8 @@ export function FieldError() {
     field.store,
     (state) => state.meta.errors[0],
   );
-  const message = wasSubmitted || field.state.value !== null ? issue?.message : undefined;
+  const isEmpty = field.state.value === null || field.state.value === '';
+  const message = wasSubmitted || !isEmpty ? issue?.message : undefined;
 
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

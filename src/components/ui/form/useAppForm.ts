@@ -6,12 +6,13 @@ import { DateField } from './DateField';
 import { fieldContext, formContext } from './formContexts';
 import { SelectField } from './SelectField';
 import { SwitchField } from './SwitchField';
+import { TextAreaField } from './TextAreaField';
 import { TextField } from './TextField';
 
 const formHook = createFormHook({
   fieldContext,
   formContext,
-  fieldComponents: { ChoiceField, DateField, SelectField, SwitchField, TextField },
+  fieldComponents: { ChoiceField, DateField, SelectField, SwitchField, TextAreaField, TextField },
   formComponents: {},
 });
 

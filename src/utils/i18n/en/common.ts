@@ -27,7 +27,7 @@ export const common = {
   },
 };
 
-export const tabs = { Dashboard: 'Dashboard', Settings: 'You' };
+export const tabs = { Dashboard: 'Dashboard', Eligibility: 'Path', Settings: 'You' };
 
 export const status = {
   met: 'Met',

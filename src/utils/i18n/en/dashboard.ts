@@ -15,6 +15,19 @@ export const dashboard = {
     noArrivalTitle: 'Your count starts with one date',
     noArrivalBody: 'Tell us when you moved to Switzerland, and we count your days from there.',
   },
+  otherRoute: 'Also open to you',
+  control: {
+    inside: 'In your hands',
+    outside: 'Not in your hands',
+    showAll: 'See all {{count}}',
+    doneTitle: 'You have done your part',
+    doneBody: 'Everything you can mark is met',
+    decision: 'The decision',
+    decisionBody: {
+      ordinary: 'Commune, canton and Confederation',
+      simplified: 'The State Secretariat for Migration',
+    },
+  },
   trips: {
     title: 'Trips',
     none: 'None so far',
@@ -28,6 +41,12 @@ export const dashboard = {
 export const nextStep = {
   label: 'Next step',
   dismiss: 'Dismiss this step',
+  replyToLetter: { body: 'By {{date, shortDate}} · {{summary}}' },
+  replaceDocument: { title: 'Replace an expired document' },
+  markRequirement: { body: 'Read what counts, and mark where you stand' },
+  meetRequirement: { body: 'You marked this as not met yet' },
+  applyForPassport: { title: 'Apply for your passport', body: 'Where to go and what it costs' },
+  dailyQuestions: { title: 'Today’s five', body: 'A few minutes of Swiss civics' },
   returnInTime: {
     title: 'Be back by {{date, shortDate}}',
     body: 'A longer stay abroad could cost you your permit',

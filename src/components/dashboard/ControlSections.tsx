@@ -1,0 +1,60 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+import { isMarkedKind } from '../../utils/requirements/requirement';
+import { RequirementRow } from '../eligibility/RequirementRow';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useEligibility } from '../people/useCurrentPerson';
+import { RowGroup } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+import { IconTile } from '../ui/Tile';
+
+const MAX_ROW_COUNT = 3;
+
+/** The open requirements, split into what the user can act on and what they have to wait for. */
+export function ControlSections() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { requirements, route } = useEligibility();
+  const openRequirements = requirements.filter(({ status }) => status !== 'met');
+  const actionableRequirements = openRequirements.filter(({ kind }) => isMarkedKind(kind));
+  const awaitedRequirements = openRequirements.filter(({ kind }) => !isMarkedKind(kind));
+  const showAllAction = {
+    label: t('dashboard.control.showAll', { count: actionableRequirements.length }),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Eligibility' }),
+  };
+
+  return (
+    <>
+      <SectionHeader
+        title={t('dashboard.control.inside')}
+        action={actionableRequirements.length > MAX_ROW_COUNT ? showAllAction : undefined}
+      />
+      <RowGroup>
+        {actionableRequirements.slice(0, MAX_ROW_COUNT).map((requirement) => (
+          <RequirementRow key={requirement.kind} requirement={requirement} />
+        ))}
+        {actionableRequirements.length === 0 && (
+          <ListRow
+            title={t('dashboard.control.doneTitle')}
+            subtitle={t('dashboard.control.doneBody')}
+            leading={<IconTile icon={CircleCheck} tone="success" />}
+          />
+        )}
+      </RowGroup>
+      <SectionHeader title={t('dashboard.control.outside')} />
+      <RowGroup>
+        {awaitedRequirements.map((requirement) => (
+          <RequirementRow key={requirement.kind} requirement={requirement} />
+        ))}
+        <ListRow
+          title={t('dashboard.control.decision')}
+          subtitle={t(`dashboard.control.decisionBody.${route}`)}
+          trailing={<Icon icon={Landmark} color="textMuted" />}
+        />
+      </RowGroup>
+    </>
+  );
+}

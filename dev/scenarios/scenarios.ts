@@ -1,5 +1,8 @@
+import { documentScenarios } from './documentScenarios';
 import { eligibilityScenarios } from './eligibilityScenarios';
 import { filingScenarios } from './filingScenarios';
+import { newsScenarios } from './newsScenarios';
+import { practiceScenarios } from './practiceScenarios';
 import { residenceScenarios } from './residenceScenarios';
 import type { Scenario } from './scenario';
 
@@ -7,6 +10,9 @@ const SCENARIOS: Record<string, Scenario> = {
   ...residenceScenarios,
   ...eligibilityScenarios,
   ...filingScenarios,
+  ...documentScenarios,
+  ...practiceScenarios,
+  ...newsScenarios,
 };
 
 export function getScenario(name: string): Scenario {

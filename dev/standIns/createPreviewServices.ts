@@ -3,6 +3,8 @@ import { toLocalNoon } from '../../src/utils/dates/localDate';
 import type { Services } from '../../src/utils/services/services';
 import { previewOptions } from '../previewOptions';
 import { SCENARIO_DATE } from '../scenarios/scenario';
+import { createPreviewFileServices } from './createPreviewFileServices';
+import { createPreviewNewsServices } from './createPreviewNewsServices';
 import { openPreviewDatabase } from './openPreviewDatabase';
 
 /** A running clock that starts at noon of the `today` option, if there is one. */
@@ -27,11 +29,15 @@ function createBackButton(): Services['addBackButtonListener'] {
 
 export function createPreviewServices(): Services {
   const services: Services = {
+    ...createPreviewNewsServices(),
+    ...createPreviewFileServices(),
     openDatabase: () => openPreviewDatabase(services),
     preferences: AsyncStorage,
     getNow: createClock(),
     createId: () => crypto.randomUUID(),
     openExternalUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+    shareText: (message) => navigator.clipboard.writeText(message),
+    playHapticFeedback: async () => {},
     addBackButtonListener: createBackButton(),
     hideSplashScreen: () => {},
     logError: (error) => console.warn(error),

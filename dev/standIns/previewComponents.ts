@@ -1,6 +1,10 @@
 import type { NativeComponents } from '../../src/components/native/nativeComponents';
 import { PreviewDatePicker } from './PreviewDatePicker';
+import { PreviewPdfView } from './PreviewPdfView';
+import { PreviewWebView } from './PreviewWebView';
 
 export const previewComponents: NativeComponents = {
   DatePicker: PreviewDatePicker,
+  PdfView: PreviewPdfView,
+  WebView: PreviewWebView,
 };

@@ -3,6 +3,8 @@ import initSqlJs from 'sql.js';
 import { DRIZZLE_OPTIONS } from '../../src/utils/database/database';
 import { toLocalNoon } from '../../src/utils/dates/localDate';
 import { TODAY } from '../builders';
+import { createFakeFileServices } from './createFakeFileServices';
+import { createFakeNewsServices } from './createFakeNewsServices';
 
 function createFakePreferences() {
   const items = new Map();
@@ -22,11 +24,15 @@ export async function createFakeServices({ today = TODAY, databaseBytes = undefi
   let idCount = 0;
 
   return {
+    ...createFakeNewsServices(),
+    ...createFakeFileServices(),
     openDatabase: jest.fn(async () => drizzle(sqlite, DRIZZLE_OPTIONS)),
     preferences: createFakePreferences(),
     getNow: () => new Date((timestamp += 1)),
     createId: () => `id-${(idCount += 1)}`,
     openExternalUrl: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
+    playHapticFeedback: jest.fn(async () => {}),
     addBackButtonListener(listener) {
       backButtonListeners.add(listener);
       return () => backButtonListeners.delete(listener);

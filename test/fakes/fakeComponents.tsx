@@ -1,4 +1,6 @@
 import { TextInput } from 'react-native';
+import { FakePdfView } from './FakePdfView';
+import { FakeWebView } from './FakeWebView';
 
 function FakeDatePicker({ onSelect }) {
   return <TextInput aria-label="Date picker" onChangeText={onSelect} />;
@@ -6,4 +8,6 @@ function FakeDatePicker({ onSelect }) {
 
 export const fakeComponents = {
   DatePicker: FakeDatePicker,
+  PdfView: FakePdfView,
+  WebView: FakeWebView,
 };

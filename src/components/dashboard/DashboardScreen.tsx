@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FiledCard } from '../filing/FiledCard';
 import { RecentLettersSection } from '../filing/RecentLettersSection';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { LatestNewsSection } from '../news/LatestNewsSection';
+import { PassportCard } from '../passport/PassportCard';
 import { PersonSwitcher } from '../people/PersonSwitcher';
 import { useCurrentPerson } from '../people/useCurrentPerson';
 import { RowGroup } from '../ui/Card';
@@ -31,6 +33,7 @@ export function DashboardScreen() {
           <UpcomingSection />
           <RecentLettersSection />
           <TripsCard />
+          <PassportCard />
         </>
       ) : (
         <>
@@ -40,6 +43,7 @@ export function DashboardScreen() {
           <UpcomingSection />
           <OtherRouteCard />
           <ControlSections />
+          <PassportCard />
           <RowGroup>
             <ListRow
               title={t('filing.markFiled')}
@@ -50,6 +54,7 @@ export function DashboardScreen() {
           </RowGroup>
         </>
       )}
+      <LatestNewsSection />
       <Footnote>{t('common.disclaimer')}</Footnote>
     </Screen>
   );

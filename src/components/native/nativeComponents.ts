@@ -1,6 +1,8 @@
 import { createContext, type ComponentType } from 'react';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import { useRequiredContext } from '../runtime/useRequiredContext';
+import type { PdfViewProps } from './PdfView';
+import type { WebViewProps } from './WebView';
 
 /** The picker is open for as long as it is mounted. */
 export interface DatePickerProps {
@@ -13,6 +15,8 @@ export interface DatePickerProps {
 /** Views backed by native code. Each entry point passes its own implementation to `<App>`. */
 export interface NativeComponents {
   DatePicker: ComponentType<DatePickerProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  WebView: ComponentType<WebViewProps>;
 }
 
 export const NativeComponentsContext = createContext<NativeComponents | null>(null);

@@ -1,6 +1,9 @@
+import { DocumentFormScreen } from '../documents/DocumentFormScreen';
+import { DocumentScreen } from '../documents/DocumentScreen';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { BrowserScreen } from '../browser/BrowserScreen';
 import { EarlyCPermitScreen } from '../eligibility/EarlyCPermitScreen';
 import { RequirementNoteScreen } from '../eligibility/RequirementNoteScreen';
 import { RequirementScreen } from '../eligibility/RequirementScreen';
@@ -9,15 +12,24 @@ import { DecisionFormScreen } from '../filing/DecisionFormScreen';
 import { FilingFormScreen } from '../filing/FilingFormScreen';
 import { FilingScreen } from '../filing/FilingScreen';
 import { LetterFormScreen } from '../filing/LetterFormScreen';
+import { GuideScreen } from '../guides/GuideScreen';
+import { NewsScreen } from '../news/NewsScreen';
 import { EditAnswerScreen } from '../onboarding/EditAnswerScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { WelcomeScreen } from '../onboarding/WelcomeScreen';
+import { PassportFormScreen } from '../passport/PassportFormScreen';
+import { PassportScreen } from '../passport/PassportScreen';
 import { PersonScreen } from '../people/PersonScreen';
 import { PermitFormScreen } from '../permits/PermitFormScreen';
 import { PermitRenewalScreen } from '../permits/PermitRenewalScreen';
 import { PermitsScreen } from '../permits/PermitsScreen';
+import { ChapterScreen } from '../practice/ChapterScreen';
+import { MistakesScreen } from '../practice/MistakesScreen';
+import { PracticeSessionScreen } from '../practice/PracticeSessionScreen';
 import { ResidenceScreen } from '../residence/ResidenceScreen';
 import { useAppStore } from '../runtime/useRuntime';
+import { AboutScreen } from '../settings/AboutScreen';
+import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { TripFormScreen } from '../trips/TripFormScreen';
 import { TripsScreen } from '../trips/TripsScreen';
 import { useColors } from '../ui/useColors';
@@ -55,6 +67,14 @@ export function RootNavigator() {
             <Stack.Screen name="EarlyCPermit" component={EarlyCPermitScreen} />
             <Stack.Screen name="Requirement" component={RequirementScreen} />
             <Stack.Screen name="Filing" component={FilingScreen} />
+            <Stack.Screen name="Document" component={DocumentScreen} />
+            <Stack.Screen name="Passport" component={PassportScreen} />
+            <Stack.Screen name="Chapter" component={ChapterScreen} />
+            <Stack.Screen name="Mistakes" component={MistakesScreen} />
+            <Stack.Screen name="Guide" component={GuideScreen} />
+            <Stack.Screen name="News" component={NewsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
               <Stack.Screen name="EditAnswer" component={EditAnswerScreen} />
               <Stack.Screen name="PermitForm" component={PermitFormScreen} />
@@ -64,6 +84,10 @@ export function RootNavigator() {
               <Stack.Screen name="FilingForm" component={FilingFormScreen} />
               <Stack.Screen name="DecisionForm" component={DecisionFormScreen} />
               <Stack.Screen name="LetterForm" component={LetterFormScreen} />
+              <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
+              <Stack.Screen name="PassportForm" component={PassportFormScreen} />
+              <Stack.Screen name="PracticeSession" component={PracticeSessionScreen} />
+              <Stack.Screen name="Browser" component={BrowserScreen} />
             </Stack.Group>
           </>
         ) : (

@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +18,8 @@ import type { TabParamList } from './routes';
 const TABS: { name: keyof TabParamList; icon: LucideIcon }[] = [
   { name: 'Dashboard', icon: House },
   { name: 'Eligibility', icon: Route },
+  { name: 'Practice', icon: GraduationCap },
+  { name: 'Guides', icon: BookOpen },
   { name: 'Settings', icon: CircleUserRound },
 ];
 

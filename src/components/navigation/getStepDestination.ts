@@ -6,8 +6,9 @@ export function getStepDestination(step: NextStep): Destination {
   switch (step.kind) {
     case 'replyToLetter':
     case 'readyToFile':
-    case 'applyForPassport':
       return { name: 'Filing' };
+    case 'applyForPassport':
+      return { name: 'Passport' };
     case 'returnInTime':
     case 'addTrips':
       return { name: 'Trips' };
@@ -34,6 +35,6 @@ export function getStepDestination(step: NextStep): Destination {
     case 'confirmYears':
       return { name: 'Residence' };
     case 'dailyQuestions':
-      return { name: 'Tabs', params: { screen: 'Eligibility' } };
+      return { name: 'Tabs', params: { screen: 'Practice' } };
   }
 }

@@ -7,13 +7,26 @@ export const linking: LinkingOptions<RootStackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Dashboard: '', Eligibility: 'path', Settings: 'you' } },
+      Tabs: {
+        screens: {
+          Dashboard: '',
+          Eligibility: 'path',
+          Practice: 'practice',
+          Guides: 'guides',
+          Settings: 'you',
+        },
+      },
       Person: 'answers',
       Residence: 'residence',
       Permits: 'permits',
       RouteComparison: 'route',
       Requirement: `requirements/:kind(${REQUIREMENT_KINDS.join('|')})`,
       Filing: 'filing',
+      Passport: 'passport',
+      Mistakes: 'mistakes',
+      News: 'news',
+      Privacy: 'privacy',
+      About: 'about',
       Trips: 'trips',
     },
   },

@@ -3,12 +3,16 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import type { AnswerStep } from '../../utils/onboarding/onboardingDraft';
 import type { NaturalisationRoute } from '../../utils/people/person';
+import type { Chapter } from '../../utils/practice/question';
+import type { SessionSource } from '../../utils/practice/session';
 import type { RequirementKind } from '../../utils/requirements/requirement';
 import type { TripKind } from '../../utils/trips/trip';
 
 export type TabParamList = {
   Dashboard: undefined;
   Eligibility: undefined;
+  Practice: undefined;
+  Guides: undefined;
   Settings: undefined;
 };
 
@@ -34,6 +38,18 @@ export type RootStackParamList = {
   Trips: undefined;
   TripForm:
     { tripId?: string; startDate?: IsoDate; endDate?: IsoDate; kind?: TripKind } | undefined;
+  Document: { documentId: string };
+  DocumentForm: { documentId: string; isNew?: boolean };
+  Passport: undefined;
+  PassportForm: undefined;
+  Chapter: { chapter: Chapter };
+  Mistakes: undefined;
+  PracticeSession: SessionSource;
+  Guide: { guideId: string };
+  News: undefined;
+  Browser: { url: string };
+  Privacy: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

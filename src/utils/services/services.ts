@@ -1,4 +1,6 @@
 import type { AppDatabase } from '../database/database';
+import type { FileServices } from './fileServices';
+import type { NewsServices } from './newsServices';
 
 /** View preferences. Records belong in the database, which is backed up. */
 export interface Preferences {
@@ -8,12 +10,14 @@ export interface Preferences {
 }
 
 /** Everything that touches the device. Each entry point passes its own implementation to `<App>`. */
-export interface Services {
+export interface Services extends FileServices, NewsServices {
   openDatabase: () => Promise<AppDatabase>;
   preferences: Preferences;
   getNow: () => Date;
   createId: () => string;
   openExternalUrl: (url: string) => Promise<void>;
+  shareText: (message: string) => Promise<void>;
+  playHapticFeedback: (kind: 'success' | 'error') => Promise<void>;
   /** Takes over Android's back button, and returns the function that releases it. */
   addBackButtonListener: (listener: () => void) => () => void;
   hideSplashScreen: () => void;

@@ -6,6 +6,9 @@ import { selectPersonRows } from '../database/queries/people';
 import { selectPermitRows } from '../database/queries/permits';
 import { selectRequirementMarkRows } from '../database/queries/requirementMarks';
 import { selectTripRows } from '../database/queries/trips';
+import { loadNewsRecords } from './newsRecords';
+import { loadPassportRecords } from './passportRecords';
+import { loadPracticeRecords } from './practiceRecords';
 
 /** Reads the stored records that the app keeps in memory. */
 export function loadRecords(database: AppDatabase) {
@@ -17,6 +20,9 @@ export function loadRecords(database: AppDatabase) {
     documents: selectDocumentRows(database),
     letters: selectLetterRows(database),
     dismissedSteps: selectDismissedStepRows(database),
+    ...loadPracticeRecords(database),
+    ...loadNewsRecords(database),
+    ...loadPassportRecords(database),
   };
 }
 

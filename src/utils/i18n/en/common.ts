@@ -27,7 +27,13 @@ export const common = {
   },
 };
 
-export const tabs = { Dashboard: 'Dashboard', Eligibility: 'Path', Settings: 'You' };
+export const tabs = {
+  Dashboard: 'Dashboard',
+  Eligibility: 'Path',
+  Practice: 'Practice',
+  Guides: 'Guides',
+  Settings: 'You',
+};
 
 export const status = {
   met: 'Met',

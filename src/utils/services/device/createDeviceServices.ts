@@ -1,13 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { BackHandler, Linking } from 'react-native';
+import { BackHandler, Linking, Share } from 'react-native';
 import { DRIZZLE_OPTIONS } from '../../database/database';
 import type { Services } from '../services';
+import { createDeviceFileServices } from './createDeviceFileServices';
+import { createDeviceNewsServices } from './createDeviceNewsServices';
 
 const DATABASE_NAME = 'passweg.db';
+const HAPTIC_TYPES = {
+  success: NotificationFeedbackType.Success,
+  error: NotificationFeedbackType.Error,
+};
 
 function addBackButtonListener(listener: () => void): () => void {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -19,11 +26,15 @@ function addBackButtonListener(listener: () => void): () => void {
 
 export function createDeviceServices(): Services {
   return {
+    ...createDeviceNewsServices(),
+    ...createDeviceFileServices(),
     openDatabase: async () => drizzle(await openDatabaseAsync(DATABASE_NAME), DRIZZLE_OPTIONS),
     preferences: AsyncStorage,
     getNow: () => new Date(),
     createId: randomUUID,
     openExternalUrl: (url) => Linking.openURL(url),
+    shareText: async (message) => void (await Share.share({ message })),
+    playHapticFeedback: (kind) => notificationAsync(HAPTIC_TYPES[kind]),
     addBackButtonListener,
     hideSplashScreen: () => hide(),
     logError: (error) => console.error(error),

@@ -1,0 +1,3 @@
+export function PreviewWebView() {
+  return null;
+}

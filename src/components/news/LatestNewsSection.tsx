@@ -1,0 +1,3 @@
+export function LatestNewsSection() {
+  return null;
+}

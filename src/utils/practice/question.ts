@@ -1,0 +1,2 @@
+export const CHAPTERS = ['geography', 'history', 'politics', 'society'] as const;
+export type Chapter = (typeof CHAPTERS)[number];

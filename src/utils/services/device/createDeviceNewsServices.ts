@@ -1,0 +1,5 @@
+import type { NewsServices } from '../newsServices';
+
+export function createDeviceNewsServices(): NewsServices {
+  return {};
+}

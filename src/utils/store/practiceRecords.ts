@@ -1,0 +1,5 @@
+import type { AppDatabase } from '../database/database';
+
+export function loadPracticeRecords(_database: AppDatabase) {
+  return {};
+}

@@ -19,7 +19,7 @@ export async function openTab(name) {
 }
 
 export async function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  await userEvent.press(screen.getByRole('switch', { name, checked: !value }));
   await advanceTime(0);
 }
 

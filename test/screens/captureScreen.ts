@@ -1,8 +1,10 @@
+import { expect } from '@playwright/test';
 import { expectAccessible, test } from '../e2e/browserTest';
 
 const ANIMATION_DURATION_MS = 800;
 const THEME_SWITCH_DURATION_MS = 200;
 const MAX_IMAGE_HEIGHT = 3000;
+const RECOVERY_TITLE = 'We couldn’t open your records';
 const HIDE_BUNDLER_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 
 // The schemes are ordered so that axe, which runs once per phone, checks both.
@@ -36,6 +38,9 @@ export function captureScreen(name, url, reachState = undefined) {
     await page.goto(url);
     await page.getByRole('button').first().waitFor({ timeout: 60_000 });
     await reachState?.(page);
+    await expect(page.getByText(RECOVERY_TITLE)).toHaveCount(
+      url.includes('database=unreadable') ? 1 : 0,
+    );
 
     for (const { width, height, insets, colorSchemes } of PHONES) {
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

@@ -43,7 +43,7 @@ captureScreen('permit-form-error', '/permits?scenario=counting', async (page) =>
 });
 
 captureScreen('permit-renewal', '/permits?scenario=counting', (page) =>
-  pressButton(page, 'It’s renewed'),
+  pressButton(page, 'Renewed'),
 );
 captureScreen('answers', '/answers?scenario=counting');
 captureScreen('answers-edit', '/answers?scenario=counting', (page) =>

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
+import type { Requirement } from '../../utils/requirements/listRequirements';
 import { isMarkedKind } from '../../utils/requirements/requirement';
 import { RequirementRow } from '../eligibility/RequirementRow';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -13,14 +14,19 @@ import { IconTile } from '../ui/Tile';
 
 const MAX_ROW_COUNT = 3;
 
+/** A computed requirement is unknown only until the user gives a missing answer. */
+function isActionable({ kind, status }: Requirement): boolean {
+  return isMarkedKind(kind) || status === 'unknown';
+}
+
 /** The open requirements, split into what the user can act on and what they have to wait for. */
 export function ControlSections() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { requirements, route } = useEligibility();
   const openRequirements = requirements.filter(({ status }) => status !== 'met');
-  const actionableRequirements = openRequirements.filter(({ kind }) => isMarkedKind(kind));
-  const awaitedRequirements = openRequirements.filter(({ kind }) => !isMarkedKind(kind));
+  const actionableRequirements = openRequirements.filter(isActionable);
+  const awaitedRequirements = openRequirements.filter((requirement) => !isActionable(requirement));
   const showAllAction = {
     label: t('dashboard.control.showAll', { count: actionableRequirements.length }),
     onPress: () => navigation.navigate('Tabs', { screen: 'Eligibility' }),

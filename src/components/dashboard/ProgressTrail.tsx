@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useIsNarrow } from '../ui/useAvailableWidth';
 import { useColors } from '../ui/useColors';
 
 const HEIGHT = 72;
@@ -66,6 +67,7 @@ function TrailDrawing({ fraction, width }: { fraction: number; width: number }) 
 /** The way to the required days as a trail to a flag. `fraction` is from 0 to 1. */
 export function ProgressTrail({ fraction }: { fraction: number }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [width, setWidth] = useState(0);
   const revealedWidth = useSharedValue(0);
   const revealStyle = useAnimatedStyle(() => ({ width: revealedWidth.get() }));
@@ -80,7 +82,7 @@ export function ProgressTrail({ fraction }: { fraction: number }) {
       role="img"
       aria-label={t('dashboard.routeCard.trailLabel', { percent: Math.floor(fraction * 100) })}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      style={styles.trail}
+      style={[styles.trail, !isNarrow && styles.raised]}
     >
       <Animated.View style={[styles.reveal, revealStyle]}>
         {width > 0 && <TrailDrawing fraction={fraction} width={width} />}
@@ -90,7 +92,8 @@ export function ProgressTrail({ fraction }: { fraction: number }) {
 }
 
 const styles = StyleSheet.create({
-  // The trail rises into the free corner beside the figure, and starts at the text's left edge.
-  trail: { height: HEIGHT, marginTop: -22, marginBottom: -6, marginLeft: 2 - MARGIN },
+  trail: { height: HEIGHT, marginTop: -10, marginBottom: -6, marginLeft: 2 - MARGIN },
+  // Lifts the flag into the free corner beside the figure.
+  raised: { marginTop: -22 },
   reveal: { overflow: 'hidden' },
 });

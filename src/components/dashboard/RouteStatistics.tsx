@@ -10,16 +10,18 @@ import { spacing } from '../../utils/theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/useAvailableWidth';
 
 function Statistic({ label, value, isMet }: { label: string; value: string; isMet?: boolean }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Column accessible role="group" aria-label={t('common.labelledValue', { label, value })}>
       <Text preset="caption" color="onHero">
         {label}
       </Text>
       <Row gap="xs">
-        <Text preset="bodyStrong" color="onHero">
+        <Text preset={isNarrow ? 'secondaryStrong' : 'bodyStrong'} color="onHero">
           {value}
         </Text>
         {isMet && <Icon icon={CircleCheck} size={16} color="onHero" />}

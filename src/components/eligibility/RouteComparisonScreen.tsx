@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { NATURALISATION_ROUTES, ROUTE_OVERRIDES } from '../../utils/people/person';
 import { updatePerson } from '../../utils/store/personActions';
 import { MarriageRows } from '../people/AnswerRows';
@@ -14,16 +13,15 @@ import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
+import { useHasLargeText } from '../ui/useAvailableWidth';
 import { RouteSummaryCard } from './RouteSummaryCard';
-
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 export function RouteComparisonScreen() {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const { profile, routeChoice } = useEligibility();
   const { person } = profile;
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const cards = NATURALISATION_ROUTES.map((route) => (
     <RouteSummaryCard key={route} route={route} />
   ));
@@ -34,7 +32,7 @@ export function RouteComparisonScreen() {
         title={t(`residence.routes.${routeChoice.route}`)}
         body={`${t(`routes.reasons.${routeChoice.reason}`)}.`}
       />
-      {fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ? cards : <Row align="stretch">{cards}</Row>}
+      {hasLargeText ? cards : <Row align="stretch">{cards}</Row>}
       <Footnote>{t('routes.projectionNote')}</Footnote>
       {routeChoice.reason === 'registeredPartnership' && person.hasSwissSpouse && (
         <Notice

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import { createFilingSchema } from '../../utils/filing/filingSchemas';
-import type { Person } from '../../utils/people/person';
+import { NATURALISATION_ROUTES, ROUTE_OVERRIDES, type Person } from '../../utils/people/person';
 import { updatePerson } from '../../utils/store/personActions';
 import { listCantonOptions } from '../people/cantonOptions';
 import { PersonFormScreen } from '../people/PersonFormScreen';
-import { useCurrentPerson } from '../people/useCurrentPerson';
-import { useToday } from '../runtime/useRuntime';
+import { useEligibility } from '../people/useCurrentPerson';
 import { RowGroup } from '../ui/Card';
 import { DeleteButton } from '../ui/DeleteButton';
 import { useAppForm } from '../ui/form/useAppForm';
@@ -21,13 +21,19 @@ const WITHDRAWN_FILING = {
 
 export function FilingFormScreen() {
   const { t } = useTranslation();
-  const person = useCurrentPerson();
+  const { profile, routeChoice, today } = useEligibility();
+  const { person } = profile;
   const formExit = useFormExit();
   const form = useAppForm({
-    schema: createFilingSchema(person, useToday()),
+    schema: v.object({
+      ...createFilingSchema(person, today).entries,
+      routeOverride: v.picklist(ROUTE_OVERRIDES),
+    }),
     initialValues: {
       filedDate: person.filedDate,
       filedCanton: person.filedCanton ?? person.canton,
+      // The automatic choice can change with time, but the route of an application cannot.
+      routeOverride: routeChoice.isSimplifiedOpen ? routeChoice.route : person.routeOverride,
     },
     onSubmit: saveFiling,
   });
@@ -48,6 +54,19 @@ export function FilingFormScreen() {
             <field.SelectField label={t('onboarding.canton.label')} options={listCantonOptions()} />
           )}
         </form.AppField>
+        {routeChoice.isSimplifiedOpen && (
+          <form.AppField name="routeOverride">
+            {(field) => (
+              <field.SelectField
+                label={t('filing.form.route')}
+                options={NATURALISATION_ROUTES.map((value) => ({
+                  value,
+                  label: t(`residence.routes.${value}`),
+                }))}
+              />
+            )}
+          </form.AppField>
+        )}
       </RowGroup>
       {person.filedDate !== null && (
         <DeleteButton

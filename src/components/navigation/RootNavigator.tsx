@@ -1,9 +1,9 @@
-import { DocumentFormScreen } from '../documents/DocumentFormScreen';
-import { DocumentScreen } from '../documents/DocumentScreen';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { BrowserScreen } from '../browser/BrowserScreen';
+import { DocumentFormScreen } from '../documents/DocumentFormScreen';
+import { DocumentScreen } from '../documents/DocumentScreen';
 import { EarlyCPermitScreen } from '../eligibility/EarlyCPermitScreen';
 import { RequirementNoteScreen } from '../eligibility/RequirementNoteScreen';
 import { RequirementScreen } from '../eligibility/RequirementScreen';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDate, formatShortDate } from '../../utils/dates/formatDate';
 import { getYear, type IsoDate } from '../../utils/dates/isoDate';
 import { formatRelativeDate } from '../../utils/i18n/formatDuration';
@@ -6,13 +7,20 @@ import type { PermitRenewal } from '../../utils/permits/permitRenewal';
 import { useToday } from '../runtime/useRuntime';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/useAvailableWidth';
 
 function CountdownDate({ label, date }: { label: string; date: IsoDate }) {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const dateText = getYear(date) === getYear(today) ? formatShortDate(date) : formatDate(date);
   const relativeText = formatRelativeDate(date, today);
   return (
-    <Column accessible role="group" aria-label={`${label}: ${dateText}, ${relativeText}`}>
+    <Column
+      style={isNarrow && styles.halfWidth}
+      accessible
+      role="group"
+      aria-label={`${label}: ${dateText}, ${relativeText}`}
+    >
       <Text preset="caption" color="textMuted">
         {label}
       </Text>
@@ -47,3 +55,5 @@ export function RenewalDates({ renewal: { permit, endDate, window } }: { renewal
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ halfWidth: { minWidth: '47%', paddingBottom: 4 } });

@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useAvailableWidth';
 
 interface ListRowProps {
   title: string;
@@ -29,6 +30,7 @@ export function ListRow({
   role,
   onPress,
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const arrow = <Icon icon={role === 'link' ? ArrowUpRight : ChevronRight} color="textMuted" />;
   const content = (
     <Row gap="md" style={styles.row}>
@@ -40,8 +42,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {Boolean(trailing) && hasLargeText && <Row style={styles.stackedTrailing}>{trailing}</Row>}
       </Column>
-      {Boolean(trailing) && <Column style={styles.trailing}>{trailing}</Column>}
+      {Boolean(trailing) && !hasLargeText && <Column style={styles.trailing}>{trailing}</Column>}
       {onPress && trailing === undefined && arrow}
     </Row>
   );
@@ -55,5 +58,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: spacing.md },
+  stackedTrailing: { paddingTop: spacing.sm },
   trailing: { maxWidth: '50%' },
 });

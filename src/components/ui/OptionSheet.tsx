@@ -14,6 +14,8 @@ export interface Option<T> {
   description?: string;
   /** One or two characters, shown in a tile. */
   letters?: string;
+  /** Shown in a sheet in place of `letters`. */
+  leading?: ReactNode;
 }
 
 interface OptionSheetProps<T> {
@@ -54,7 +56,7 @@ export function OptionSheet<T>({
               <ListRow
                 title={option.label}
                 subtitle={option.description}
-                leading={option.letters !== undefined && <LetterTile letters={option.letters} />}
+                leading={option.letters ? <LetterTile letters={option.letters} /> : option.leading}
                 trailing={option.value === value && <Icon icon={Check} color="accent" />}
               />
             </Touchable>

@@ -2,7 +2,7 @@ export const filing = {
   title: 'Filing & Letters',
   markFiled: 'I have filed',
   markFiledBody: 'Track your wait and your letters',
-  manageBody: 'Your filing, the decision and all letters',
+  manageBody: 'Filing, decision and all letters',
   empty: {
     title: 'Not filed yet',
     body: 'Once you have filed, enter the date. Passweg then counts the days and keeps track of your letters and deadlines.',
@@ -32,6 +32,7 @@ export const filing = {
     title: 'My filing',
     question: 'When did you file?',
     body: 'We count the days from there. We show no expected decision date, because nobody can know it.',
+    route: 'Route',
     withdraw: 'Withdraw filing',
     withdrawTitle: 'Withdraw this filing?',
     withdrawBody:

@@ -1,9 +1,11 @@
 import { findNextStep } from '../../utils/eligibility/findNextStep';
 import { dismissNextStep } from '../../utils/store/personActions';
+import { selectRemainingDailyCount } from '../../utils/store/practiceSelectors';
 import { getStepDestination } from '../navigation/getStepDestination';
 import { useOpenDestination } from '../navigation/useAppNavigation';
 import { useEligibility } from '../people/useCurrentPerson';
 import { useRunAction } from '../runtime/useRunAction';
+import { useAppStore } from '../runtime/useRuntime';
 import { describeNextStep } from './describeNextStep';
 import { Signpost } from './Signpost';
 
@@ -14,9 +16,12 @@ export function NextStepCard() {
   const step = findNextStep(eligibility);
   const { dismissalId } = step;
   const personId = eligibility.profile.person.id;
+  const remainingDailyCount = useAppStore((state) =>
+    selectRemainingDailyCount(state, personId, state.today),
+  );
   return (
     <Signpost
-      {...describeNextStep(step, eligibility)}
+      {...describeNextStep(step, eligibility, remainingDailyCount)}
       onPress={() => openDestination(getStepDestination(step))}
       onDismiss={
         dismissalId

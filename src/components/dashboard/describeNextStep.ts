@@ -34,7 +34,24 @@ function describeRenewal(
   return { title, body: t('nextStep.renewPermit.beforeWindow', { openingDate, deadline }) };
 }
 
-export function describeNextStep(step: NextStep, eligibility: Eligibility): StepText {
+function describeDailyQuestions(remainingCount: number): StepText {
+  if (remainingCount === 0) {
+    return {
+      title: t('nextStep.dailyQuestions.doneTitle'),
+      body: t('nextStep.dailyQuestions.doneBody'),
+    };
+  }
+  return {
+    title: t('nextStep.dailyQuestions.title'),
+    body: t('nextStep.dailyQuestions.body', { count: remainingCount }),
+  };
+}
+
+export function describeNextStep(
+  step: NextStep,
+  eligibility: Eligibility,
+  remainingDailyCount: number,
+): StepText {
   switch (step.kind) {
     case 'replyToLetter':
       return {
@@ -71,6 +88,8 @@ export function describeNextStep(step: NextStep, eligibility: Eligibility): Step
         title: t('eligibility.filing.readyTitle'),
         body: t(`eligibility.filing.readyBody.${eligibility.route}`),
       };
+    case 'dailyQuestions':
+      return describeDailyQuestions(remainingDailyCount);
     default:
       return { title: t(`nextStep.${step.kind}.title`), body: t(`nextStep.${step.kind}.body`) };
   }

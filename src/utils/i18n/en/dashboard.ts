@@ -46,7 +46,13 @@ export const nextStep = {
   markRequirement: { body: 'Read what counts, and mark where you stand' },
   meetRequirement: { body: 'You marked this as not met yet' },
   applyForPassport: { title: 'Apply for your passport', body: 'Where to go and what it costs' },
-  dailyQuestions: { title: 'Today’s five', body: 'A few minutes of Swiss civics' },
+  dailyQuestions: {
+    title: 'Today’s five',
+    body_one: 'Swiss civics · 1 question left',
+    body_other: 'Swiss civics · {{count}} questions left',
+    doneTitle: 'Today’s five are done',
+    doneBody: 'Practise a chapter, or come back tomorrow',
+  },
   returnInTime: {
     title: 'Be back by {{date, shortDate}}',
     body: 'A longer stay abroad could cost you your permit',

@@ -3,7 +3,7 @@ import { subchapters } from './subchapters';
 export const practice = {
   percent: '{{percent}}%',
   countOfTotal: '{{value}} of {{total}}',
-  noMockExam: 'There is no mock exam, because there is no national test.',
+  noMockExam: 'No mock exam: there is no national test.',
   authorship: 'These {{total, number}} questions were written for Passweg, not by any authority.',
   daily: {
     title: 'Today’s five',
@@ -55,7 +55,7 @@ export const practice = {
   },
   question: {
     position: 'Question {{value}} of {{total}}',
-    hint: 'Choose one of {{total}}',
+    hint: 'Choose an answer',
     hideTranslation: 'Hide English',
     showTranslation: 'Show English',
     optionStates: { correct: 'Right answer', wrong: 'Your answer, wrong' },

@@ -24,6 +24,19 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-sqlite',
+    // The library's own backup rules would leave out the database.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    './plugins/withAndroidBackupRules',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Passweg uses the camera for your documents and your photo. They stay on this phone.',
+        photosPermission:
+          'Passweg keeps an encrypted copy of the photos you choose. It stays on this phone.',
+        microphonePermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

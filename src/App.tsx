@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { MissingFilesSheet } from './components/documents/MissingFilesSheet';
 import {
   NativeComponentsContext,
   type NativeComponents,
@@ -37,6 +38,7 @@ export function App({ services, nativeComponents }: AppProps) {
                 <RuntimeProvider services={services}>
                   <OverlayProvider>
                     <RootNavigator />
+                    <MissingFilesSheet />
                   </OverlayProvider>
                 </RuntimeProvider>
               </NativeComponentsContext>

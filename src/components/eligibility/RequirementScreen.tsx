@@ -4,6 +4,7 @@ import { LAW_ARTICLES, type LawArticle } from '../../utils/law/lawArticles';
 import { getRequirement } from '../../utils/requirements/listRequirements';
 import type { RequirementKind } from '../../utils/requirements/requirement';
 import { getRequirementTitle } from '../../utils/requirements/requirementText';
+import { EvidenceSection } from '../documents/EvidenceSection';
 import { ArticleRow } from '../law/ArticleRow';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
@@ -49,6 +50,7 @@ export function RequirementScreen({ navigation, route: { params } }: ScreenProps
       />
       <CantonalRuleSection kind={kind} />
       <RequirementStatusSection requirement={requirement} />
+      <EvidenceSection requirement={requirement} />
       <Touchable onPress={() => navigation.navigate('RequirementNote', { kind })}>
         <Card style={styles.note}>
           <Text color={requirement.note ? 'text' : 'textMuted'}>

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Services } from '../../utils/services/services';
+import { reconcileFiles } from '../../utils/store/fileActions';
 import { createRuntime, type Runtime } from '../../utils/store/runtime';
 import { watchToday } from '../../utils/store/watchToday';
 import { fontAssets } from '../../utils/theme/fonts';
@@ -8,6 +9,12 @@ import { RecoveryScreen } from './RecoveryScreen';
 import { RuntimeContext } from './useRuntime';
 
 type Startup = { status: 'loading' | 'failed' } | { status: 'ready'; runtime: Runtime };
+
+async function startRuntime(services: Services): Promise<Runtime> {
+  const runtime = await createRuntime(services);
+  await reconcileFiles(runtime);
+  return runtime;
+}
 
 interface RuntimeProviderProps {
   services: Services;
@@ -22,7 +29,7 @@ export function RuntimeProvider({ services, children }: RuntimeProviderProps) {
 
   useEffect(() => {
     if (startup.status !== 'loading') return;
-    createRuntime(services).then(
+    startRuntime(services).then(
       (runtime) => setStartup({ status: 'ready', runtime }),
       (error: unknown) => {
         services.logError(error);

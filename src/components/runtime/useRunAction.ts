@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { FileError } from '../../utils/files/FileError';
 import type { Runtime } from '../../utils/store/runtime';
 import { useShowToast } from '../ui/OverlayProvider';
 import { useRuntime } from './useRuntime';
@@ -17,7 +18,9 @@ export function useRunAction() {
       return true;
     } catch (error) {
       runtime.services.logError(error);
-      showToast({ kind: 'error', message: errorMessage ?? t('common.saveFailed') });
+      const message =
+        error instanceof FileError ? t(`documents.errors.${error.reason}`) : errorMessage;
+      showToast({ kind: 'error', message: message ?? t('common.saveFailed') });
       return false;
     }
   };

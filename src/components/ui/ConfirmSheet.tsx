@@ -8,9 +8,11 @@ import { Text } from './Text';
 
 export interface Confirmation {
   title: string;
-  /** Names what will be lost. */
+  /** Names what will be lost or changed. */
   body: string;
   confirmLabel: string;
+  /** Defaults to `destructive`. */
+  confirmVariant?: 'destructive' | 'primary';
   cancelLabel?: string;
   onConfirm: () => void;
 }
@@ -34,7 +36,11 @@ export function ConfirmSheet({ confirmation, onClose }: ConfirmSheetProps) {
         {confirmation.body}
       </Text>
       <Column gap="sm">
-        <Button variant="destructive" label={confirmation.confirmLabel} onPress={confirmAndClose} />
+        <Button
+          variant={confirmation.confirmVariant ?? 'destructive'}
+          label={confirmation.confirmLabel}
+          onPress={confirmAndClose}
+        />
         <Button
           variant="secondary"
           label={confirmation.cancelLabel ?? t('common.cancel')}

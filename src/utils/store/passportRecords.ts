@@ -1,5 +1,6 @@
 import type { AppDatabase } from '../database/database';
+import { selectPassportDetailsRows } from '../database/queries/passportDetails';
 
-export function loadPassportRecords(_database: AppDatabase) {
-  return {};
+export function loadPassportRecords(database: AppDatabase) {
+  return { passportDetails: selectPassportDetailsRows(database) };
 }

@@ -4,6 +4,7 @@ import { upsertPermitRow } from '../database/queries/permits';
 import { deleteTripRowsWithoutParticipants, upsertTripRows } from '../database/queries/trips';
 import { listDraftPermits, type OnboardingDraft } from '../onboarding/onboardingDraft';
 import type { Person } from '../people/person';
+import { deleteUnreferencedFiles } from './fileActions';
 import { createPermit } from './permitActions';
 import { loadRecords } from './records';
 import type { Runtime } from './runtime';
@@ -49,13 +50,15 @@ export function updatePerson(
   }));
 }
 
-/** Also deletes the person's records, and the trips that nobody else takes. */
-export function deletePerson({ database, store }: Runtime, personId: string): void {
+/** Also deletes the person's records and files, and the trips that nobody else takes. */
+export async function deletePerson(runtime: Runtime, personId: string): Promise<void> {
+  const { database, store } = runtime;
   database.transaction((transaction) => {
     deletePersonRow(transaction, personId);
     deleteTripRowsWithoutParticipants(transaction);
   });
   store.setState(loadRecords(database));
+  await deleteUnreferencedFiles(runtime);
 }
 
 export function dismissNextStep(

@@ -1,12 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { migrateDatabase, type AppDatabase } from '../database/database';
+import { selectMissingFileRows } from '../database/queries/missingFiles';
 import type { IsoDate } from '../dates/isoDate';
 import { toLocalDate } from '../dates/localDate';
+import type { MissingFile } from '../documents/missingFile';
 import type { Services } from '../services/services';
 import { loadRecords, type Records } from './records';
 import { loadViewPreferences, type ViewPreferences } from './viewPreferences';
 
 export interface AppState extends Records, ViewPreferences {
+  missingFiles: MissingFile[];
   today: IsoDate;
 }
 
@@ -27,6 +30,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const store = createStore<AppState>(() => ({
     ...loadRecords(database),
     ...viewPreferences,
+    missingFiles: selectMissingFileRows(database),
     today: toLocalDate(services.getNow()),
   }));
   return { services, database, store };

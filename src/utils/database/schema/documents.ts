@@ -11,3 +11,10 @@ export const documents = sqliteTable('documents', {
   expiresOn: text(),
   addedOn: text().notNull(),
 });
+
+export const missingFiles = sqliteTable('missing_files', {
+  id: text().primaryKey(),
+  personId: definePersonIdColumn(),
+  requirementKind: text({ enum: REQUIREMENT_KINDS }),
+  fileName: text(),
+});

@@ -1,3 +1,5 @@
-export function FakePdfView() {
-  return null;
+import { View } from 'react-native';
+
+export function FakePdfView(props) {
+  return <View aria-label="PDF view" {...props} />;
 }

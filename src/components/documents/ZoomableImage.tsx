@@ -60,11 +60,8 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
             aria-label={label}
             source={{ uri }}
             resizeMode="contain"
-            // Android decodes at the view's size by default, which blurs text once zoomed.
-            resizeMethod="resize"
-            resizeMultiplier={2}
             onError={onError}
-            style={styles.fill}
+            style={styles.image}
           />
         </Animated.View>
       </View>
@@ -72,4 +69,15 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // An image is decoded at its layout size. Twice the frame, scaled down, stays sharp when zoomed.
+  image: {
+    position: 'absolute',
+    left: '-50%',
+    top: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+});

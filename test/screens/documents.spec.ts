@@ -23,6 +23,10 @@ captureScreen('evidence-mark-met', EMPTY_URL, async (page) => {
 captureScreen('evidence-restored', '/?scenario=restoredFromBackup');
 
 captureScreen('document-image', EVIDENCE_URL, openImage);
+captureScreen('document-image-zoomed', EVIDENCE_URL, async (page) => {
+  await openImage(page);
+  await page.getByLabel('Course confirmation.png').dblclick();
+});
 captureScreen('document-pdf', EVIDENCE_URL, (page) => pressButton(page, 'Language certificate'));
 captureScreen('document-loading', `${EVIDENCE_URL}&files=slow`, openImage);
 captureScreen('document-locked', `${EVIDENCE_URL}&files=locked`, openImage);

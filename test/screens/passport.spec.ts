@@ -25,3 +25,4 @@ captureScreen('passport-with-photo', '/passport?scenario=couple', async (page) =
   await fillForm(page);
   await pressButton(page, 'Save');
 });
+captureScreen('passport-card', '/?scenario=evidence');

@@ -1,55 +1,21 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { EvidenceDocument } from '../../utils/documents/evidenceDocument';
-import { shareDocument } from '../../utils/store/documentActions';
-import { spacing } from '../../utils/theme/metrics';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
 import { useEligibility } from '../people/useCurrentPerson';
-import { useRunAction } from '../runtime/useRunAction';
-import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';
-import { Screen } from '../ui/Screen';
-import { MutedText } from '../ui/Text';
+import { Screen, useContentPadding } from '../ui/Screen';
 import { DocumentRow } from './DocumentRow';
 import { DocumentViewer } from './DocumentViewer';
 
-function ShareFooter({ document }: { document: EvidenceDocument }) {
-  const { t } = useTranslation('translation', { keyPrefix: 'documents.viewer' });
-  const runAction = useRunAction();
-  const [isSharing, setIsSharing] = useState(false);
-
-  async function shareCopy() {
-    setIsSharing(true);
-    await runAction((runtime) => shareDocument(runtime, document));
-    setIsSharing(false);
-  }
-
-  return (
-    <>
-      <Button
-        variant="secondary"
-        icon={Share}
-        label={t('share')}
-        isBusy={isSharing}
-        onPress={shareCopy}
-      />
-      <MutedText preset="caption" align="center">
-        {t('shareNote')}
-      </MutedText>
-    </>
-  );
-}
-
 export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   const { t } = useTranslation('translation', { keyPrefix: 'documents.viewer' });
+  const contentPadding = useContentPadding();
   const { documentId } = route.params;
   const document = useEligibility().profile.documents.find(({ id }) => id === documentId);
   const [retryCount, setRetryCount] = useState(0);
@@ -79,9 +45,8 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
     <Screen
       isScrollable={false}
       header={<PersonScreenHeader title={t('title')} trailing={editButton} />}
-      footer={<ShareFooter document={document} />}
     >
-      <Column fill gap="md" style={styles.content}>
+      <Column fill gap="md" style={contentPadding}>
         <RowGroup>
           <DocumentRow document={document} />
         </RowGroup>
@@ -94,7 +59,3 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

@@ -8,6 +8,7 @@ import { useNativeComponents } from '../native/nativeComponents';
 import { MutedText } from '../ui/Text';
 import { createThemedStyles, useColors } from '../ui/useColors';
 import { DocumentFailure } from './DocumentFailure';
+import { ShareButton } from './ShareButton';
 import { useTemporaryFile } from './useTemporaryFile';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -36,15 +37,25 @@ export function DocumentViewer({ document, onRetry }: DocumentViewerProps) {
   if (file.status === 'failed') {
     return <DocumentFailure document={document} error={file.error} onRetry={onRetry} />;
   }
-  if (hasRenderError) return <DocumentFailure document={document} onRetry={onRetry} />;
+  if (hasRenderError) {
+    return (
+      <>
+        <DocumentFailure document={document} onRetry={onRetry} />
+        <ShareButton document={document} />
+      </>
+    );
+  }
   return (
-    <View style={styles.frame}>
-      {document.mimeType === PDF_MIME_TYPE ? (
-        <PdfView uri={file.uri} onError={handleRenderError} />
-      ) : (
-        <ZoomableImage uri={file.uri} label={document.fileName} onError={handleRenderError} />
-      )}
-    </View>
+    <>
+      <View style={styles.frame}>
+        {document.mimeType === PDF_MIME_TYPE ? (
+          <PdfView uri={file.uri} onError={handleRenderError} />
+        ) : (
+          <ZoomableImage uri={file.uri} label={document.fileName} onError={handleRenderError} />
+        )}
+      </View>
+      <ShareButton document={document} />
+    </>
   );
 }
 

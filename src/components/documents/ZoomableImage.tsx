@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { spacing } from '../../utils/theme/metrics';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -53,7 +54,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View style={styles.fill} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
+      <View style={styles.frame} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
         <Animated.View style={[styles.fill, zoomStyle]}>
           <Image
             accessible
@@ -70,6 +71,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, margin: spacing.md },
   fill: { flex: 1 },
   // An image is decoded at its layout size. Twice the frame, scaled down, stays sharp when zoomed.
   image: {

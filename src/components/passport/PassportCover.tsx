@@ -61,13 +61,13 @@ export function PassportCover({ width }: { width: number }) {
           </ClipPath>
         </Defs>
         <Path d={OUTLINE_PATH} fill={`url(#${gradientId})`} />
-        <G clipPath={`url(#${clipId})`} fill="none" strokeWidth={1.2 * interval}>
-          <Path d={contoursPath} stroke={COLORS.shadow} strokeOpacity={0.26} />
+        <G clipPath={`url(#${clipId})`} fill="none" strokeWidth={1.4 * interval}>
+          <Path d={contoursPath} stroke={COLORS.shadow} strokeOpacity={0.42} />
           <Path
             d={contoursPath}
             stroke={COLORS.white}
-            strokeOpacity={0.16}
-            transform="translate(1 1)"
+            strokeOpacity={0.24}
+            transform="translate(1.4 1.4)"
           />
           <Rect width={16} height={COVER_HEIGHT} fill={COLORS.shadow} fillOpacity={0.24} />
           <Path d={`M17 0V${COVER_HEIGHT}`} stroke={COLORS.white} strokeOpacity={0.22} />

@@ -8,7 +8,7 @@ export const passport = {
     label: 'Drawing of a red passport cover with a white cross and contour lines',
     inscription:
       'Schweizer Pass\nPasseport suisse\nPassaporto svizzero\nPassaport svizzer\nSwiss passport',
-    caption: 'An illustration. The real cover, issued since 2022, differs in its details.',
+    caption: 'An illustration. The real cover, issued since 2022, may differ in its layout.',
   },
   details: {
     emptyTitle: 'Add your name and photo',
@@ -53,9 +53,9 @@ export const passport = {
     title: 'Dual citizenship',
     body: 'Switzerland has allowed more than one citizenship since 1\u00a0January\u00a01992.',
     caveat:
-      'Your other country may withdraw its own. Ask its embassy or consulate before you apply.',
+      'Your other country may withdraw its own. Ask its embassy or consulate before you apply for citizenship.',
   },
   portal: { title: 'Apply for a passport', body: 'Read it on ch.ch' },
   checkedOn:
-    'Model-checked on {{date, date}} against stored copies of ch.ch and the Identity Documents Ordinance.',
+    'Model-checked on {{date, date}} against stored copies of ch.ch and other official sources.',
 };

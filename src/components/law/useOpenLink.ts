@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { useRunAction } from '../runtime/useRunAction';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** Returns the function through which every web link of the app opens. */
 export function useOpenLink() {
-  const { t } = useTranslation();
-  const runAction = useRunAction();
+  const navigation = useAppNavigation();
   return function openLink(url: string): void {
-    void runAction(({ services }) => services.openExternalUrl(url), t('law.openFailed'));
+    navigation.navigate('Browser', { url });
   };
 }

@@ -1,11 +1,19 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test as baseTest } from '@playwright/test';
 
+/** Chromium logs each 503 response, which the fixture feed server sends on request. */
+function isUnexpectedError(message) {
+  const isFixtureFailure = /^http:\/\/127\.0\.0\.1:\d+\/(503|partial)\//.test(
+    message.location().url,
+  );
+  return message.type() === 'error' && !isFixtureFailure;
+}
+
 /** Playwright's `test`, failing on any console error or uncaught exception. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const errors = [];
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on('console', (message) => isUnexpectedError(message) && errors.push(message.text()));
     page.on('pageerror', (error) => errors.push(error.message));
     await runTest(page);
     expect(errors).toEqual([]);

@@ -1,5 +1,12 @@
 import type { AppDatabase } from '../database/database';
+import { selectNewsCache, type NewsCache } from '../database/queries/news';
+import type { NewsStatus } from '../news/newsItem';
 
-export function loadNewsRecords(_database: AppDatabase) {
-  return {};
+interface NewsRecords extends NewsCache {
+  /** The state of this session's latest refresh. It is not stored. */
+  newsStatus: NewsStatus;
+}
+
+export function loadNewsRecords(database: AppDatabase): NewsRecords {
+  return { ...selectNewsCache(database), newsStatus: 'idle' };
 }

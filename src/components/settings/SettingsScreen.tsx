@@ -3,12 +3,14 @@ import { PeopleSection } from '../people/PeopleSection';
 import { Footnote } from '../ui/Footnote';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
+import { AboutSection } from './AboutSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<TabHeader title={t('tabs.Settings')} />}>
       <PeopleSection />
+      <AboutSection />
       <Footnote>{t('common.disclaimer')}</Footnote>
     </Screen>
   );

@@ -1,1 +1,89 @@
-export const about = {};
+export const about = {
+  sectionTitle: 'This app',
+  title: 'About Passweg',
+  subtitle: 'Disclaimer, sources and credits',
+  version: 'Version {{version}}',
+  tagline: 'A Passweg is the trail over a mountain pass. Pass is also German for passport.',
+  disclaimer: {
+    heading: 'Before you rely on it',
+    independent: {
+      title: 'Not a government service',
+      body: 'Passweg is independent. No federal, cantonal or communal authority runs it or has approved it. It files nothing for you and cannot see your application.',
+    },
+    advice: {
+      title: 'Not legal advice',
+      body: 'Counts and dates come from what you enter. Only the authorities decide. Check with your canton or a lawyer before you file, move or go abroad for long.',
+    },
+    facts: {
+      title: 'How the facts were checked',
+      body: 'Facts and practice questions are model-checked: an AI model compared them with stored copies of sources, such as federal laws. No lawyer or authority has reviewed them, and rules may have changed since. The questions are not from an official test.',
+    },
+  },
+  credits: {
+    heading: 'Credits',
+    fonts: {
+      title: 'Inter and Inter Tight',
+      body: 'Typefaces by the Inter Project Authors, under the SIL Open Font License 1.1.',
+    },
+    icons: {
+      title: 'Lucide',
+      body: 'Icons by the Lucide contributors, under the ISC License. Some derive from Feather, under the MIT License.',
+    },
+    news: {
+      title: 'The Local Switzerland',
+      body: 'Headlines come from its public feeds. Passweg is not connected with The Local.',
+    },
+  },
+  share: {
+    title: 'Share Passweg',
+    subtitle: 'Tell a friend about the app',
+    message:
+      'I use Passweg to keep track of my way to Swiss citizenship. It counts your years, explains the rules and has civics questions to practise. It needs no account.',
+    note: 'Only this message is shared, none of your records.',
+    send: 'Share this message',
+    failed: 'We couldn’t open sharing. Try again.',
+  },
+  privacy: {
+    title: 'Privacy',
+    subtitle: 'What is stored, and what leaves this phone',
+    headline: 'We never see your records',
+    lead: 'Passweg has no account, no server, no adverts and no analytics. Your records leave this phone only in its own backup, or when you export or share them.',
+    stored: {
+      heading: 'Stored on this phone',
+      records: {
+        title: 'Your records',
+        body: 'One database holds each person’s answers, permits, trips, requirement marks and notes, filing details, letters, document names and dates, practice history and the name on the passport view. It also holds alert settings and saved headlines. Your phone’s own protection covers it; Passweg adds no encryption.',
+      },
+      files: {
+        title: 'Evidence files and photos',
+        body: 'Passweg encrypts these. Their key is in this phone’s secure storage.',
+      },
+      preferences: {
+        title: 'View settings',
+        body: 'Which person is selected, and whether questions show their English line.',
+      },
+    },
+    backup: {
+      heading: 'Your phone’s own backup',
+      included: {
+        title: 'In the backup',
+        body: 'If you back up your phone, for example to iCloud or Google, the backup holds that whole database, with your answers, permits, trips, letters, notes, document names and practice.',
+      },
+      excluded: {
+        title: 'Never in the backup',
+        body: 'Evidence files, photos and their key. After a restore you need to attach them again, so keep your originals.',
+      },
+    },
+    network: {
+      heading: 'What others can see',
+      news: {
+        title: 'The news request',
+        body: 'Passweg loads headlines from feeds.thelocal.com when you refresh them, and when you open the app, Guides or News without headlines from the last 30 minutes. With news alerts on, it also does so in the background.\n\nThe Local sees your IP address, the time, and that you asked for its citizenship, immigration and subscriber feeds. Your phone may add the app’s name and version, its system version and your language. No cookies and none of your records are sent.',
+      },
+      pages: {
+        title: 'Pages you open',
+        body: 'A story, a law or an official page sees your visit as in any browser, with your IP address. It may use its own cookies, adverts and trackers. The browser in Passweg starts without cookies each time.',
+      },
+    },
+  },
+};

@@ -5,6 +5,7 @@ import { residenceScenarios } from '../../../dev/scenarios/residenceScenarios';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
+import { refreshNewsCache } from '../../utils/news/refreshNewsCache';
 
 const LATEST_HEADLINE = "What it's like to vote for the first time as a new Swiss citizen";
 
@@ -23,6 +24,11 @@ async function openDashboard() {
 async function openNews() {
   await openDashboard();
   await pressButton('All news');
+}
+
+async function returnToApp() {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener('active')));
 }
 
 function publishStory(title) {
@@ -67,8 +73,15 @@ test('returning to the app refreshes a stale cache', async () => {
   await openDashboard();
   publishStory('A new story');
   services.setNow(new Date('2027-01-09T12:31:00'));
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener('active')));
+  await returnToApp();
+  expect(screen.getByText('A new story')).toBeOnTheScreen();
+});
+
+test('returning to the app shows what a background refresh cached', async () => {
+  await openDashboard();
+  publishStory('A new story');
+  await refreshNewsCache(services, await services.openDatabase());
+  await returnToApp();
   expect(screen.getByText('A new story')).toBeOnTheScreen();
 });
 

@@ -10,7 +10,6 @@ export async function refreshNews({ services, database, store }: Runtime): Promi
   store.setState({ newsStatus: 'loading' });
   try {
     const { outcome } = await refreshNewsCache(services, database);
-    // Read on every outcome, since a background refresh may have written the cache.
     store.setState({ ...selectNewsCache(database), newsStatus: outcome });
   } catch (error) {
     services.logError(error);
@@ -19,7 +18,10 @@ export async function refreshNews({ services, database, store }: Runtime): Promi
 }
 
 export async function refreshStaleNews(runtime: Runtime): Promise<void> {
-  const { newsUpdatedAt } = runtime.store.getState();
+  // A background refresh writes the database without updating the store.
+  const { newsItems, newsUpdatedAt } = selectNewsCache(runtime.database);
+  runtime.store.setState({ newsItems, newsUpdatedAt });
+
   const now = runtime.services.getNow().getTime();
   const cacheAgeMs = newsUpdatedAt ? now - Date.parse(newsUpdatedAt) : Infinity;
   // The age is negative after the phone's clock was set back.

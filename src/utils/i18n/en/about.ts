@@ -45,7 +45,7 @@ export const about = {
   },
   privacy: {
     title: 'Privacy',
-    subtitle: 'What is stored, and what leaves this phone',
+    subtitle: 'What is stored, and who sees it',
     headline: 'We never see your records',
     lead: 'Passweg has no account, no server, no adverts and no analytics. Your records leave this phone only in its own backup, or when you export or share them.',
     stored: {
@@ -78,11 +78,11 @@ export const about = {
       heading: 'What others can see',
       news: {
         title: 'The news request',
-        body: 'Passweg loads headlines from feeds.thelocal.com when you refresh them, and when you open the app, Guides or News without headlines from the last 30 minutes. With news alerts on, it also does so in the background.\n\nThe Local sees your IP address, the time, and that you asked for its citizenship, immigration and subscriber feeds. Your phone may add the app’s name and version, its system version and your language. No cookies and none of your records are sent.',
+        body: 'Passweg loads headlines from feeds.thelocal.com when you open the app, Guides or News, unless it did so in the last 30 minutes, and whenever you refresh. With news alerts on, it also does so in the background.\n\nThe Local sees your IP address, the time, and that you asked for its citizenship, immigration and subscriber feeds. Your phone may add the app’s name and version, its system version and your language. No cookies and none of your records are sent.',
       },
       pages: {
         title: 'Pages you open',
-        body: 'A story, a law or an official page sees your visit as in any browser, with your IP address. It may use its own cookies, adverts and trackers. The browser in Passweg starts without cookies each time.',
+        body: 'A story, a law or an official page sees your visit as in any browser, with your IP address. It may use its own cookies, adverts and trackers. The browser in Passweg starts without cookies each time. On Android, other data that a page saves can stay on this phone.',
       },
     },
   },

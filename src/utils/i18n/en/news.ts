@@ -7,7 +7,7 @@ export const news = {
   loading: 'Loading headlines…',
   lastUpdated: 'Last updated {{day}}, {{time}}',
   paywalled: 'May need a subscription',
-  paywallNote: 'Some stories need a subscription to The Local.',
+  paywallNote: 'Some stories need a subscription to The\u00a0Local.',
   notices: {
     offline: { title: 'You’re offline', body: 'These are the headlines saved on this phone.' },
     failed: {

@@ -37,6 +37,9 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    './plugins/withoutPushEntitlement',
+    ['expo-notifications', { icon: './assets/images/splash-icon.png', color: BRAND_RED }],
+    'expo-background-task',
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

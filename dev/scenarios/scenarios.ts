@@ -1,3 +1,4 @@
+import { alertScenarios } from './alertScenarios';
 import { documentScenarios } from './documentScenarios';
 import { eligibilityScenarios } from './eligibilityScenarios';
 import { filingScenarios } from './filingScenarios';
@@ -13,6 +14,7 @@ const SCENARIOS: Record<string, Scenario> = {
   ...documentScenarios,
   ...practiceScenarios,
   ...newsScenarios,
+  ...alertScenarios,
 };
 
 export function getScenario(name: string): Scenario {

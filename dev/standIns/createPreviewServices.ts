@@ -3,8 +3,10 @@ import { toLocalNoon } from '../../src/utils/dates/localDate';
 import type { Services } from '../../src/utils/services/services';
 import { previewOptions } from '../previewOptions';
 import { SCENARIO_DATE } from '../scenarios/scenario';
+import { createPreviewAlertServices } from './createPreviewAlertServices';
 import { createPreviewFileServices } from './createPreviewFileServices';
 import { createPreviewNewsServices } from './createPreviewNewsServices';
+import { createPreviewWidgetServices } from './createPreviewWidgetServices';
 import { openPreviewDatabase } from './openPreviewDatabase';
 
 /** A running clock that starts at noon of the `today` option, if there is one. */
@@ -31,6 +33,8 @@ export function createPreviewServices(): Services {
   const services: Services = {
     ...createPreviewNewsServices(),
     ...createPreviewFileServices(),
+    ...createPreviewWidgetServices(),
+    ...createPreviewAlertServices(),
     openDatabase: () => openPreviewDatabase(services),
     preferences: AsyncStorage,
     getNow: createClock(),

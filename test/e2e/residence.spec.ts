@@ -29,5 +29,5 @@ test('a new user enters a history and sees its count, also after a reload', asyn
 
   await page.reload();
   await expect(page.getByText('2,318', { exact: true })).toBeVisible();
-  await expect(page.getByText('of 3,650 days')).toBeVisible();
+  await expect(page.getByText('of 3,650 days', { exact: true })).toBeVisible();
 });

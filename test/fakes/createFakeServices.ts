@@ -3,8 +3,10 @@ import initSqlJs from 'sql.js';
 import { DRIZZLE_OPTIONS } from '../../src/utils/database/database';
 import { toLocalNoon } from '../../src/utils/dates/localDate';
 import { TODAY } from '../builders';
+import { createFakeAlertServices } from './createFakeAlertServices';
 import { createFakeFileServices } from './createFakeFileServices';
 import { createFakeNewsServices } from './createFakeNewsServices';
+import { createFakeWidgetServices } from './createFakeWidgetServices';
 
 function createFakePreferences() {
   const items = new Map();
@@ -26,6 +28,8 @@ export async function createFakeServices({ today = TODAY, databaseBytes = undefi
   return {
     ...createFakeNewsServices(),
     ...createFakeFileServices(),
+    ...createFakeWidgetServices(),
+    ...createFakeAlertServices(),
     openDatabase: jest.fn(async () => drizzle(sqlite, DRIZZLE_OPTIONS)),
     preferences: createFakePreferences(),
     getNow: () => new Date((timestamp += 1)),

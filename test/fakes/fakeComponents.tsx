@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { FakePdfView } from './FakePdfView';
+import { FakeTimePicker } from './FakeTimePicker';
 import { FakeWebView } from './FakeWebView';
 
 function FakeDatePicker({ onSelect }) {
@@ -10,4 +11,5 @@ export const fakeComponents = {
   DatePicker: FakeDatePicker,
   PdfView: FakePdfView,
   WebView: FakeWebView,
+  TimePicker: FakeTimePicker,
 };

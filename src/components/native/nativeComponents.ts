@@ -2,6 +2,7 @@ import { createContext, type ComponentType } from 'react';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import { useRequiredContext } from '../runtime/useRequiredContext';
 import type { PdfViewProps } from './PdfView';
+import type { TimePickerProps } from './TimePicker';
 import type { WebViewProps } from './WebView';
 
 /** The picker is open for as long as it is mounted. */
@@ -17,6 +18,7 @@ export interface NativeComponents {
   DatePicker: ComponentType<DatePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
   WebView: ComponentType<WebViewProps>;
+  TimePicker: ComponentType<TimePickerProps>;
 }
 
 export const NativeComponentsContext = createContext<NativeComponents | null>(null);

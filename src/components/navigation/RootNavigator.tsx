@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { BrowserScreen } from '../browser/BrowserScreen';
+import { RestoreScreen } from '../dataExport/RestoreScreen';
 import { DocumentFormScreen } from '../documents/DocumentFormScreen';
 import { DocumentScreen } from '../documents/DocumentScreen';
 import { EarlyCPermitScreen } from '../eligibility/EarlyCPermitScreen';
@@ -33,6 +34,7 @@ import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { TripFormScreen } from '../trips/TripFormScreen';
 import { TripsScreen } from '../trips/TripsScreen';
 import { useColors } from '../ui/useColors';
+import { WidgetsScreen } from '../widgets/WidgetsScreen';
 import { linking } from './linking';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -75,6 +77,7 @@ export function RootNavigator() {
             <Stack.Screen name="News" component={NewsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Widgets" component={WidgetsScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
               <Stack.Screen name="EditAnswer" component={EditAnswerScreen} />
               <Stack.Screen name="PermitForm" component={PermitFormScreen} />
@@ -95,6 +98,7 @@ export function RootNavigator() {
         )}
         {/* Open with and without a person. The key closes them when that changes. */}
         <Stack.Group navigationKey={String(hasPerson)}>
+          <Stack.Screen name="Restore" component={RestoreScreen} />
           <Stack.Screen
             name="Onboarding"
             component={OnboardingScreen}

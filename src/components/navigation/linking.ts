@@ -27,6 +27,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       News: 'news',
       Privacy: 'privacy',
       About: 'about',
+      Widgets: 'widgets',
       Trips: 'trips',
     },
   },

@@ -20,6 +20,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Welcome: undefined;
   Onboarding: undefined;
+  Restore: undefined;
   Tabs: NavigatorScreenParams<TabParamList>;
   Person: undefined;
   EditAnswer: { step: AnswerStep };
@@ -50,6 +51,7 @@ export type RootStackParamList = {
   Browser: { url: string };
   Privacy: undefined;
   About: undefined;
+  Widgets: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

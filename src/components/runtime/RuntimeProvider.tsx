@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Services } from '../../utils/services/services';
 import { reconcileFiles } from '../../utils/store/fileActions';
 import { createRuntime, type Runtime } from '../../utils/store/runtime';
+import { watchDeviceOutputs } from '../../utils/store/watchDeviceOutputs';
 import { watchToday } from '../../utils/store/watchToday';
 import { fontAssets } from '../../utils/theme/fonts';
 import { RecoveryScreen } from './RecoveryScreen';
@@ -38,10 +39,12 @@ export function RuntimeProvider({ services, children }: RuntimeProviderProps) {
     );
   }, [services, startup]);
 
-  useEffect(
-    () => (startup.status === 'ready' ? watchToday(startup.runtime) : undefined),
-    [startup],
-  );
+  useEffect(() => {
+    if (startup.status !== 'ready') return undefined;
+    // In this order, so that `today` is current when the outputs are applied on return to the app.
+    const stopWatchers = [watchToday(startup.runtime), watchDeviceOutputs(startup.runtime)];
+    return () => stopWatchers.forEach((stopWatcher) => stopWatcher());
+  }, [startup]);
 
   useEffect(() => {
     if (!isLoading) services.hideSplashScreen();

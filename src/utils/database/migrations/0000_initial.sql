@@ -9,6 +9,14 @@ CREATE TABLE `documents` (
 	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `missing_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`person_id` text NOT NULL,
+	`requirement_kind` text,
+	`file_name` text,
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `letters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`person_id` text NOT NULL,
@@ -17,6 +25,26 @@ CREATE TABLE `letters` (
 	`reply_deadline` text,
 	`has_reminder` integer NOT NULL,
 	`is_answered` integer NOT NULL,
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `news_items` (
+	`guid` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`url` text NOT NULL,
+	`published_at` text NOT NULL,
+	`is_paywalled` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `news_refresh` (
+	`updated_at` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `passport_details` (
+	`person_id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`photo_id` text,
+	`photo_mime_type` text,
 	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -60,6 +88,35 @@ CREATE TABLE `permits` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `permits_person_start_date` ON `permits` (`person_id`,`start_date`);--> statement-breakpoint
+CREATE TABLE `answers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`person_id` text NOT NULL,
+	`question_id` text NOT NULL,
+	`is_correct` integer NOT NULL,
+	`answered_at` text NOT NULL,
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `daily_questions` (
+	`person_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`date` text NOT NULL,
+	`question_id` text NOT NULL,
+	`is_correct` integer,
+	PRIMARY KEY(`person_id`, `position`),
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `question_progress` (
+	`person_id` text NOT NULL,
+	`question_id` text NOT NULL,
+	`last_answered_at` text NOT NULL,
+	`consecutive_correct_count` integer NOT NULL,
+	`is_in_mistakes_deck` integer NOT NULL,
+	PRIMARY KEY(`person_id`, `question_id`),
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `requirement_marks` (
 	`person_id` text NOT NULL,
 	`kind` text NOT NULL,

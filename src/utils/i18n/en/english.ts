@@ -1,9 +1,11 @@
 import { about } from './about';
+import { alerts } from './alerts';
 import { browser } from './browser';
 import { cantonalRules } from './cantonalRules';
 import { cantons } from './cantons';
 import { common, law, recovery, status, tabs, time } from './common';
 import { dashboard, nextStep, upcoming } from './dashboard';
+import { dataExport } from './dataExport';
 import { documents } from './documents';
 import { eligibility, routes } from './eligibility';
 import { filing } from './filing';
@@ -18,14 +20,17 @@ import { requirementRules, requirements } from './requirements';
 import { outlook, residence } from './residence';
 import { trips } from './trips';
 import { validation } from './validation';
+import { widgets } from './widgets';
 
 export const english = {
   about,
+  alerts,
   browser,
   cantonalRules,
   cantons,
   common,
   dashboard,
+  dataExport,
   documents,
   eligibility,
   filing,
@@ -51,4 +56,5 @@ export const english = {
   upcoming,
   validation,
   welcome,
+  widgets,
 };

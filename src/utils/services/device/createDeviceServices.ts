@@ -7,8 +7,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { BackHandler, Linking, Share } from 'react-native';
 import { DRIZZLE_OPTIONS } from '../../database/database';
 import type { Services } from '../services';
+import { createDeviceAlertServices } from './createDeviceAlertServices';
 import { createDeviceFileServices } from './createDeviceFileServices';
 import { createDeviceNewsServices } from './createDeviceNewsServices';
+import { createDeviceWidgetServices } from './createDeviceWidgetServices';
 
 const DATABASE_NAME = 'passweg.db';
 const HAPTIC_TYPES = {
@@ -28,6 +30,8 @@ export function createDeviceServices(): Services {
   return {
     ...createDeviceNewsServices(),
     ...createDeviceFileServices(),
+    ...createDeviceWidgetServices(),
+    ...createDeviceAlertServices(),
     openDatabase: async () => drizzle(await openDatabaseAsync(DATABASE_NAME), DRIZZLE_OPTIONS),
     preferences: AsyncStorage,
     getNow: () => new Date(),

@@ -1,0 +1,5 @@
+import type { AlertServices } from '../../src/utils/services/alertServices';
+
+export function createPreviewAlertServices(): AlertServices {
+  return {};
+}

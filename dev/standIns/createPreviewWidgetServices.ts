@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../src/utils/services/widgetServices';
+
+export function createPreviewWidgetServices(): WidgetServices {
+  return {};
+}

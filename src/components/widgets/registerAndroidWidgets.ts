@@ -1,0 +1,3 @@
+import type { Services } from '../../utils/services/services';
+
+export function registerAndroidWidgets(_services: Services): void {}

@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../widgetServices';
+
+export function createDeviceWidgetServices(): WidgetServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Services } from '../services';
+
+export function defineNewsTask(_services: Services): void {}

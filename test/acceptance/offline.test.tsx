@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { newsScenarios } from '../../dev/scenarios/newsScenarios';
 import { residenceScenarios } from '../../dev/scenarios/residenceScenarios';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { answerQuestion } from '../practiceActions';
 import { renderApp } from '../renderApp';
 import { openTab, pressButton } from '../userActions';
 
@@ -23,6 +24,14 @@ describe('check 10: offline', () => {
     await openTab('Guides');
     await pressButton(new RegExp(`^${title}`));
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  test('a practice question can be answered', async () => {
+    await renderOfflineApp();
+    await openTab('Practice');
+    await pressButton(/^Start/);
+    await answerQuestion(false);
+    expect(screen.getByText('Added to mistakes')).toBeOnTheScreen();
   });
 
   test('News shows the cached list with the time of its last update', async () => {

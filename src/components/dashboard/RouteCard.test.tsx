@@ -10,7 +10,7 @@ test.each([
   ['interrupted', 'By law, don’t file before 2 Nov 2027 (a projection).'],
   ['livingAbroad', 'Your residence is interrupted'],
   ['livingAbroad', 'Your three of the last five years hold only until 1 Dec 2028.'],
-  ['withoutCPermit', 'Years complete, C permit missing'],
+  ['withoutCPermit', 'You can file on this route once you hold a C permit.'],
   ['statutoryYears', 'You may already have enough years: ask your commune.'],
   ['complete', 'You have the years and the C permit.'],
 ])('the %s scenario reads "%s"', async (scenarioName, expectedText) => {

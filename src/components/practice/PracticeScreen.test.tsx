@@ -52,10 +52,10 @@ test('a chapter shows progress by subchapter', async () => {
 });
 
 test('the cantonal card opens the canton’s website', async () => {
-  const { services } = await renderPractice();
+  await renderPractice();
   await pressButton(/Cantonal questions aren’t covered/);
   await pressButton('Canton of Zurich online');
-  expect(services.openExternalUrl).toHaveBeenCalledWith('https://www.zh.ch');
+  expect(screen.getByLabelText('Web page')).toHaveTextContent('https://www.zh.ch');
 });
 
 test('the cantonal card asks for the canton if it is unknown', async () => {

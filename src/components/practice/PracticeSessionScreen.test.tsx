@@ -37,7 +37,7 @@ describe('a question', () => {
   test('links to its source', async () => {
     await answerQuestion(true);
     await pressByRole('link', `Source: ${question.source.title}`);
-    expect(services.openExternalUrl).toHaveBeenCalledWith(question.source.url);
+    expect(screen.getByLabelText('Web page')).toHaveTextContent(question.source.url);
   });
 
   test('can hide its English line', async () => {

@@ -1,3 +1,16 @@
 export function createFakeWidgetServices() {
-  return {};
+  let snapshotJson = 'null';
+  let redrawWidgets;
+  return {
+    widgetPlatform: 'ios',
+    yieldToUserInput: async () => {},
+    saveWidgetSnapshot: jest.fn(async (snapshot) => {
+      snapshotJson = JSON.stringify(snapshot);
+      await redrawWidgets?.();
+    }),
+    loadWidgetSnapshot: jest.fn(async () => JSON.parse(snapshotJson)),
+    setWidgetRedrawHandler(handler) {
+      redrawWidgets = handler;
+    },
+  };
 }

@@ -4,6 +4,7 @@ import { findChromium } from './findChromium';
 
 const icon = readFileSync('assets/artwork/icon.svg', 'utf8');
 const contours = readFileSync('assets/artwork/contours.svg', 'utf8');
+const croppedContours = contours.replace('<svg', '<svg preserveAspectRatio="xMidYMin slice"');
 
 /** The icon's mountain in white on transparency, with `margin` icon units around it. */
 function createMark(margin: number): string {
@@ -18,6 +19,7 @@ const IMAGES = [
   { name: 'adaptive-icon', svg: createMark(320), width: 1024, height: 1024 },
   { name: 'splash-icon', svg: createMark(0), width: 1024, height: 1024 },
   { name: 'contours', svg: contours, width: 1170, height: 1560 },
+  { name: 'widget-contours', svg: croppedContours, width: 676, height: 316 },
 ];
 
 async function renderArtwork() {

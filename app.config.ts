@@ -1,7 +1,12 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { androidWidgetOptions, iosWidgetResources } from './plugins/widgetPluginOptions';
+import { darkColors, lightColors } from './src/utils/theme/colors';
+import { APP_GROUP_ID } from './src/utils/widgets/widgetIdentifiers';
 
 const APPLICATION_ID = 'ch.passweg.app';
-const BRAND_RED = '#D0202A';
+const BRAND_RED = lightColors.hero;
 
 const config: ExpoConfig = {
   name: 'Passweg',
@@ -12,7 +17,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // Signs the app and its widget extension.
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP_ID] },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -40,6 +50,9 @@ const config: ExpoConfig = {
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/images/splash-icon.png', color: BRAND_RED }],
     'expo-background-task',
+    ['react-native-android-widget', androidWidgetOptions],
+    ['./plugins/withIosWidgetResources', iosWidgetResources],
+    '@bacons/apple-targets',
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
@@ -47,7 +60,7 @@ const config: ExpoConfig = {
         image: './assets/images/splash-icon.png',
         imageWidth: 160,
         backgroundColor: BRAND_RED,
-        dark: { image: './assets/images/splash-icon.png', backgroundColor: '#A81821' },
+        dark: { image: './assets/images/splash-icon.png', backgroundColor: darkColors.hero },
       },
     ],
   ],

@@ -1,0 +1,13 @@
+const APP_GROUPS_KEY = 'com.apple.security.application-groups';
+
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (config) => ({
+  type: 'widget',
+  name: 'PasswegWidgets',
+  displayName: config.name,
+  bundleIdentifier: '.widgets',
+  // containerBackground(for:) requires iOS 17.
+  deploymentTarget: '17.0',
+  entitlements: { [APP_GROUPS_KEY]: config.ios.entitlements[APP_GROUPS_KEY] },
+  images: { contours: '../../assets/images/widget-contours.png' },
+});

@@ -1,3 +1,5 @@
-export function FakeTimePicker() {
-  return null;
+import { TextInput } from 'react-native';
+
+export function FakeTimePicker({ onSelect }) {
+  return <TextInput aria-label="Time picker" onChangeText={onSelect} />;
 }

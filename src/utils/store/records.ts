@@ -1,4 +1,5 @@
 import type { AppDatabase } from '../database/database';
+import { selectAlertSettingRows } from '../database/queries/alertSettings';
 import { selectDismissedStepRows } from '../database/queries/dismissedSteps';
 import { selectDocumentRows } from '../database/queries/documents';
 import { selectLetterRows } from '../database/queries/letters';
@@ -20,6 +21,7 @@ export function loadRecords(database: AppDatabase) {
     documents: selectDocumentRows(database),
     letters: selectLetterRows(database),
     dismissedSteps: selectDismissedStepRows(database),
+    alertSettings: selectAlertSettingRows(database),
     ...loadPracticeRecords(database),
     ...loadNewsRecords(database),
     ...loadPassportRecords(database),

@@ -5,10 +5,12 @@ import type { IsoDate } from '../dates/isoDate';
 import { toLocalDate } from '../dates/localDate';
 import type { MissingFile } from '../documents/missingFile';
 import type { Services } from '../services/services';
+import { INITIAL_ALERT_STATUS, type AlertStatus } from './alertStatus';
 import { loadRecords, type Records } from './records';
 import { loadViewPreferences, type ViewPreferences } from './viewPreferences';
 
 export interface AppState extends Records, ViewPreferences {
+  alertStatus: AlertStatus;
   missingFiles: MissingFile[];
   today: IsoDate;
 }
@@ -30,6 +32,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const store = createStore<AppState>(() => ({
     ...loadRecords(database),
     ...viewPreferences,
+    alertStatus: INITIAL_ALERT_STATUS,
     missingFiles: selectMissingFileRows(database),
     today: toLocalDate(services.getNow()),
   }));

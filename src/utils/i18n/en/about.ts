@@ -60,7 +60,7 @@ export const about = {
       },
       preferences: {
         title: 'View settings',
-        body: 'Which person is selected, and whether questions show their English line.',
+        body: 'Which person is selected, whether questions show their English line, and whether Passweg has asked to send alerts.',
       },
     },
     backup: {
@@ -72,6 +72,17 @@ export const about = {
       excluded: {
         title: 'Never in the backup',
         body: 'Evidence files, photos and their key. After a restore you need to attach them again, so keep your originals.',
+      },
+    },
+    outside: {
+      heading: 'Shown outside the app',
+      alerts: {
+        title: 'Alerts',
+        body: 'Alerts are made on this phone, without a push service. They can show a person’s name, a date, a permit type, a trip’s destination, a document’s name and requirement, a question or a headline. They never show what a letter says.\n\nYour phone’s settings decide whether they appear on the lock screen or a paired watch.',
+      },
+      widgets: {
+        title: 'Widgets',
+        body: 'Passweg shares the selected person’s figures with your phone’s widget area: residence time, longest stay abroad and today’s five, with the newest headline. Anyone who sees your home or lock screen can read a widget that you add there.',
       },
     },
     network: {

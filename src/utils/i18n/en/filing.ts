@@ -71,6 +71,17 @@ export const filing = {
     summary: 'Summary',
     summaryPlaceholder: 'What the letter says or asks for',
     replyDeadline: 'Reply by',
+    reminder: {
+      label: 'Remind me',
+      nextAlert: 'Next alert on {{date, shortDate}} at {{time}}',
+      firstAlert: 'Turns on letter alerts. The first comes on {{date, shortDate}} at {{time}}.',
+      off: 'No alerts for this letter',
+      blocked: 'Your phone blocks alerts. Allow them in Settings.',
+      tooLate:
+        'It is too late for a reminder. The deadline stays on your Dashboard until you have answered.',
+      denied: 'Letter saved, but we can’t remind you. Allow notifications for Passweg in Settings.',
+      failed: 'Letter saved, but we couldn’t turn on its reminder. Try again under You.',
+    },
     isAnswered: 'I have answered',
     hint: 'Leave “Reply by” empty if the letter needs no reply.',
     save: 'Save letter',

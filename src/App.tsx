@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AlertProblemToast } from './components/alerts/AlertProblemToast';
 import { MissingFilesSheet } from './components/documents/MissingFilesSheet';
 import {
   NativeComponentsContext,
@@ -39,6 +40,7 @@ export function App({ services, nativeComponents }: AppProps) {
                   <OverlayProvider>
                     <RootNavigator />
                     <MissingFilesSheet />
+                    <AlertProblemToast />
                   </OverlayProvider>
                 </RuntimeProvider>
               </NativeComponentsContext>

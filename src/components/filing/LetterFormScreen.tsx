@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createLetterSchema, MAX_SUMMARY_LENGTH } from '../../utils/filing/filingSchemas';
 import { deleteLetter, saveLetter } from '../../utils/store/letterActions';
+import { useLetterReminder } from '../alerts/useLetterReminder';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonFormScreen } from '../people/PersonFormScreen';
 import { useEligibility } from '../people/useCurrentPerson';
@@ -16,6 +17,7 @@ export function LetterFormScreen({ route }: ScreenProps<'LetterForm'>) {
   const { t } = useTranslation('translation', { keyPrefix: 'filing.letterForm' });
   const { profile, today } = useEligibility();
   const formExit = useFormExit();
+  const { findAlertDate, describeReminder, enableReminders } = useLetterReminder();
   const [storedLetter] = useState(() =>
     profile.letters.find(({ id }) => id === route.params?.letterId),
   );
@@ -28,16 +30,20 @@ export function LetterFormScreen({ route }: ScreenProps<'LetterForm'>) {
       hasReminder: true,
       isAnswered: false,
     },
-    onSubmit: (values) =>
-      formExit.saveAndClose((runtime) =>
+    onSubmit: async (values) => {
+      await formExit.saveAndClose((runtime) =>
         saveLetter(runtime, {
           ...values,
           id: storedLetter?.id ?? runtime.services.createId(),
           personId: profile.person.id,
         }),
-      ),
+      );
+      if (formExit.isSaved() && values.hasReminder && findAlertDate(values)) void enableReminders();
+    },
   });
-  const hasDeadline = useStore(form.store, (state) => state.values.replyDeadline !== null);
+  const { replyDeadline, isAnswered, hasReminder } = useStore(form.store, (state) => state.values);
+  const hasDeadline = replyDeadline !== null;
+  const alertDate = findAlertDate({ replyDeadline, isAnswered });
 
   return (
     <PersonFormScreen
@@ -64,6 +70,16 @@ export function LetterFormScreen({ route }: ScreenProps<'LetterForm'>) {
         <form.AppField name="replyDeadline">
           {(field) => <field.DateField label={t('replyDeadline')} isOptional />}
         </form.AppField>
+        {alertDate !== null && (
+          <form.AppField name="hasReminder">
+            {(field) => (
+              <field.SwitchField
+                label={t('reminder.label')}
+                description={hasReminder ? describeReminder(alertDate) : t('reminder.off')}
+              />
+            )}
+          </form.AppField>
+        )}
         {hasDeadline && (
           <form.AppField name="isAnswered">
             {(field) => <field.SwitchField label={t('isAnswered')} />}
@@ -71,6 +87,7 @@ export function LetterFormScreen({ route }: ScreenProps<'LetterForm'>) {
         )}
       </RowGroup>
       {!hasDeadline && <Footnote>{t('hint')}</Footnote>}
+      {hasDeadline && !isAnswered && !alertDate && <Footnote>{t('reminder.tooLate')}</Footnote>}
       {storedLetter && (
         <DeleteButton
           label={t('delete')}

@@ -1,6 +1,11 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { AlertTapHandler } from '../alerts/AlertTapHandler';
 import { BrowserScreen } from '../browser/BrowserScreen';
 import { RestoreScreen } from '../dataExport/RestoreScreen';
 import { DocumentFormScreen } from '../documents/DocumentFormScreen';
@@ -47,6 +52,8 @@ const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
 export function RootNavigator() {
   const { background, surface, text, border, accent } = useColors();
   const hasPerson = useAppStore((state) => state.people.length > 0);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -56,7 +63,13 @@ export function RootNavigator() {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasPerson ? (
           <>
@@ -106,6 +119,7 @@ export function RootNavigator() {
           />
         </Stack.Group>
       </Stack.Navigator>
+      {isReady && <AlertTapHandler navigation={navigationRef} />}
     </NavigationContainer>
   );
 }

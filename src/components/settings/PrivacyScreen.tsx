@@ -1,7 +1,9 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Database from 'lucide-react-native/icons/database';
 import Globe from 'lucide-react-native/icons/globe';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -49,6 +51,21 @@ export function PrivacyScreen() {
           tone="info"
           title={t('about.privacy.backup.excluded.title')}
           body={t('about.privacy.backup.excluded.body')}
+        />
+      </RowGroup>
+      <SectionHeader title={t('about.privacy.outside.heading')} />
+      <RowGroup>
+        <StatementRow
+          icon={Bell}
+          tone="accent"
+          title={t('about.privacy.outside.alerts.title')}
+          body={t('about.privacy.outside.alerts.body')}
+        />
+        <StatementRow
+          icon={LayoutGrid}
+          tone="accent"
+          title={t('about.privacy.outside.widgets.title')}
+          body={t('about.privacy.outside.widgets.body')}
         />
       </RowGroup>
       <SectionHeader title={t('about.privacy.network.heading')} />

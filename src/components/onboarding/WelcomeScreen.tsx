@@ -13,6 +13,7 @@ import { Contours } from '../ui/HeroCard';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 import { createThemedStyles } from '../ui/useColors';
 import { Logo } from './Logo';
 
@@ -53,6 +54,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           ))}
         </Column>
         <Button label={t('welcome.start')} onPress={() => navigation.navigate('Onboarding')} />
+        <TextButton
+          label={t('dataExport.restore.title')}
+          align="center"
+          onPress={() => navigation.navigate('Restore')}
+        />
         <Text preset="caption" color="textMuted" align="center">
           {t('common.disclaimer')}
         </Text>

@@ -7,15 +7,19 @@ import { FileError, rethrowAsFileError } from './FileError';
 const MAX_FILE_BYTES = 25 * 1024 * 1024;
 const RESERVED_NAME_CHARACTERS = /[\\/:*?"<>|[\]{}^`]/g;
 
-/** Refuses a file over `MAX_FILE_BYTES` before reading it. Always deletes the picker's copy. */
-export async function readPickedFile(services: Services, file: PickedFile): Promise<Uint8Array> {
+/** Refuses a file over `maxByteCount` before reading it. Always deletes the picker's copy. */
+export async function readPickedFile(
+  services: Services,
+  file: PickedFile,
+  maxByteCount = MAX_FILE_BYTES,
+): Promise<Uint8Array> {
   try {
-    if (file.byteCount > MAX_FILE_BYTES) throw new FileError('tooLarge');
+    if (file.byteCount > maxByteCount) throw new FileError('tooLarge');
     const bytes = await services.filePicker
       .readFile(file.uri)
       .catch(rethrowAsFileError('unreadableSource'));
     // An Android document provider may report no size.
-    if (bytes.length > MAX_FILE_BYTES) throw new FileError('tooLarge');
+    if (bytes.length > maxByteCount) throw new FileError('tooLarge');
     if (bytes.length === 0) throw new FileError('empty');
     return bytes;
   } finally {

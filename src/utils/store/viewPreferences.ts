@@ -11,6 +11,8 @@ const viewPreferencesSchema = v.object({
 
 export type ViewPreferences = v.InferOutput<typeof viewPreferencesSchema>;
 
+export const DEFAULT_VIEW_PREFERENCES: ViewPreferences = v.getDefaults(viewPreferencesSchema);
+
 /** Unreadable preferences give the defaults, since they hold no records. */
 export async function loadViewPreferences(services: Services): Promise<ViewPreferences> {
   try {
@@ -18,7 +20,7 @@ export async function loadViewPreferences(services: Services): Promise<ViewPrefe
     return v.parse(viewPreferencesSchema, JSON.parse(json ?? '{}'));
   } catch (error) {
     services.logError(error);
-    return v.getDefaults(viewPreferencesSchema);
+    return DEFAULT_VIEW_PREFERENCES;
   }
 }
 

@@ -1,1 +1,154 @@
-export const dataExport = {};
+const DAMAGED_TITLE = 'This export is damaged';
+
+export const dataExport = {
+  sectionTitle: 'Your data',
+  export: {
+    title: 'Export your records',
+    subtitle: 'One file to keep or to move',
+    included: {
+      title: 'Everything you entered',
+      body: 'People, permits, trips, letters, notes, practice and alert settings.',
+    },
+    excluded: {
+      title: 'No evidence or photos',
+      body: 'The file only lists their names. Keep your originals.',
+    },
+    storage: 'The file has no password. Keep it somewhere private, away from this phone.',
+    confirm: 'Save or send the file',
+    failed: 'We couldn’t make the export. Your records are unchanged. Try again.',
+  },
+  restore: {
+    title: 'Restore from an export',
+    subtitle: 'Bring your records back',
+    screenTitle: 'Restore',
+    start: {
+      title: 'Bring your records back',
+      body: 'Choose the file that you exported from Passweg. You will see what is in it before anything changes.',
+    },
+    chooseFile: 'Choose a file',
+    chooseAnotherFile: 'Choose another file',
+    reading: 'Checking the file',
+    refusal: '{{cause}}\n\nNothing on this phone was changed.',
+    exportedOn: 'Exported on',
+    twoNames: '{{firstName}} and {{secondName}}',
+    inExport: 'In the export',
+    onPhone: 'On this phone',
+    comparison:
+      '{{label}}: {{storedCount, number}} on this phone, {{exportedCount, number}} in the export',
+    replacement: {
+      title: 'This replaces your records',
+      body: 'The export takes the place of what is on this phone. The two are not merged.',
+    },
+    keptFiles: {
+      title_one: '1 file stays',
+      title_other: '{{count}} files stay',
+      body: 'The people in the export keep the evidence and photos that are on this phone.',
+    },
+    missingFiles: {
+      title_one: '1 file to attach again',
+      title_other: '{{count}} files to attach again',
+      body: 'Evidence and photos are not in an export. We will list them after the restore.',
+    },
+    submit: 'Restore these records',
+    confirmTitle: 'Replace your records?',
+    confirm: 'Replace and restore',
+    succeeded: 'Your records are restored.',
+    failed:
+      'We couldn’t restore this export. Nothing was changed. Check your phone’s free space and try again.',
+  },
+  deleteAll: {
+    title: 'Delete all data',
+    subtitle: 'Remove it from this phone',
+    confirmTitle: 'Delete all data?',
+    confirm: 'Delete everything',
+    succeeded: 'All your data is deleted from this phone.',
+    failure: {
+      title: 'Some data is still here',
+      introduction: 'We couldn’t delete:',
+      dismiss: 'Not now',
+      steps: {
+        records: 'Your records and files',
+        freePages: 'Traces of your records in the phone’s storage',
+        files: 'Your documents, photos or their key',
+        preferences: 'Your view settings',
+        alerts: 'Your scheduled alerts',
+        widgets: 'The figures in your widgets',
+      },
+    },
+  },
+  losses: {
+    introduction: 'This can’t be undone. You will lose:',
+    person: 'This phone’s profile “{{name}}”',
+    permits_one: '1 permit',
+    permits_other: '{{count, number}} permits',
+    trips_one: '1 trip',
+    trips_other: '{{count, number}} trips',
+    letters_one: '1 letter',
+    letters_other: '{{count, number}} letters',
+    documents_one: '1 document and its file',
+    documents_other: '{{count, number}} documents and their files',
+    photos_one: '1 passport photo',
+    photos_other: '{{count}} passport photos',
+    laterChanges: 'Any changes since the export',
+    remainder: 'All notes, practice and alerts',
+  },
+  lists: {
+    people: 'People',
+    permits: 'Permits',
+    trips: 'Trips',
+    letters: 'Letters',
+    requirementMarks: 'Marks and notes',
+    dismissedSteps: 'Dismissed steps',
+    documents: 'Documents',
+    missingFiles: 'Files to attach again',
+    passportDetails: 'Passport details',
+    questionProgress: 'Questions practised',
+    dailyQuestions: 'Today’s five',
+    answers: 'Practice answers',
+  },
+  location: {
+    root: 'The field “{{field}}”',
+    entry: '{{list}}, entry {{position, number}}',
+    field: '{{entry}} ({{field}})',
+  },
+  errors: {
+    unreadable: {
+      title: 'We couldn’t open this file',
+      body: 'If it is in the cloud, download it first and try again.',
+    },
+    tooLarge: {
+      title: 'This file is too large',
+      body: 'It is over 20\u00a0MB. A Passweg export is smaller than that.',
+    },
+    empty: {
+      title: 'This file is empty',
+      body: 'It may not have finished downloading. Download it again.',
+    },
+    notUtf8: {
+      title: 'We can’t read this kind of file',
+      body: 'It is not UTF-8 text. Choose the .json file as Passweg saved it.',
+    },
+    notJson: {
+      title: 'This file is damaged or not an export',
+      body: 'Its text is cut off or is not valid JSON. Download it again, or choose another copy.',
+    },
+    foreignFormat: {
+      title: 'This is not a Passweg export',
+      body: 'Look for a file whose name starts with “passweg” and ends in “.json”.',
+    },
+    newerVersion: {
+      title: 'This export needs a newer Passweg',
+      body: 'A later version of the app made it. Update Passweg, then try again.',
+    },
+    invalidValue: { title: DAMAGED_TITLE, body: '{{location}}: a value is missing or not valid.' },
+    invalidDate: { title: DAMAGED_TITLE, body: '{{location}}: the date is not valid.' },
+    dateOrder: { title: DAMAGED_TITLE, body: '{{location}}: the dates are in the wrong order.' },
+    duplicate: { title: DAMAGED_TITLE, body: '{{location}}: it repeats an earlier one.' },
+    unknownPerson: { title: DAMAGED_TITLE, body: '{{location}}: its person is not in the file.' },
+    noPeople: { title: DAMAGED_TITLE, body: 'There is no person in it.' },
+    tooManyPeople: {
+      title: 'This export has too many people',
+      body: 'Passweg keeps the records of two people at most.',
+    },
+  },
+};

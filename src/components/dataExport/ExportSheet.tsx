@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createExportFile } from '../../utils/dataExport/createExportFile';
+import { shareFileContent } from '../../utils/files/plaintextFiles';
+import { useRunAction } from '../runtime/useRunAction';
+import { StatementRow } from '../settings/StatementRow';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { Footnote } from '../ui/Footnote';
+import { Sheet } from '../ui/Sheet';
+
+export function ExportSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'dataExport.export' });
+  const runAction = useRunAction();
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function shareExport() {
+    setIsSharing(true);
+    const hasSucceeded = await runAction(
+      (runtime) => shareFileContent(runtime.services, createExportFile(runtime)),
+      t('failed'),
+    );
+    setIsSharing(false);
+    // The share sheet does not report whether the file was saved, so no success is announced.
+    if (hasSucceeded) onClose();
+  }
+
+  return (
+    <Sheet title={t('title')} onClose={onClose}>
+      <RowGroup>
+        <StatementRow
+          icon={Check}
+          tone="success"
+          title={t('included.title')}
+          body={t('included.body')}
+        />
+        <StatementRow
+          icon={ImageOff}
+          tone="warning"
+          title={t('excluded.title')}
+          body={t('excluded.body')}
+        />
+      </RowGroup>
+      <Footnote>{t('storage')}</Footnote>
+      <Button icon={Share} label={t('confirm')} isBusy={isSharing} onPress={shareExport} />
+    </Sheet>
+  );
+}

@@ -1,4 +1,5 @@
 import type { AppDatabase } from '../database/database';
+import { selectAlertSettingRows } from '../database/queries/alertSettings';
 import { selectLatestAnswerRows } from '../database/queries/answers';
 import { selectDailyQuestionRows } from '../database/queries/dailyQuestions';
 import { selectDismissedStepRows } from '../database/queries/dismissedSteps';
@@ -32,6 +33,7 @@ function selectExportRecords(database: AppDatabase): ExportRecords {
     documents: selectDocumentRows(database),
     missingFiles: selectMissingFileRows(database),
     passportDetails: selectPassportDetailsRows(database),
+    alertSettings: selectAlertSettingRows(database),
     questionProgress: selectQuestionProgressRows(database),
     dailyQuestions: selectDailyQuestionRows(database),
     answers: selectLatestAnswerRows(database, MAX_ANSWER_COUNT),

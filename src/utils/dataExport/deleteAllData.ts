@@ -1,5 +1,6 @@
 import { syncAlerts } from '../alerts/syncAlerts';
 import { deleteAllRows, vacuumDatabase } from '../database/database';
+import { INITIAL_ALERT_STATUS } from '../store/alertStatus';
 import { deleteAllFilesAndKey } from '../store/fileActions';
 import { loadRecords } from '../store/records';
 import type { AppState, Runtime } from '../store/runtime';
@@ -12,10 +13,18 @@ function resetStore({ database, store }: Runtime): void {
   const emptyState: AppState = {
     ...loadRecords(database),
     ...DEFAULT_VIEW_PREFERENCES,
+    alertStatus: INITIAL_ALERT_STATUS,
     missingFiles: [],
     today: store.getState().today,
   };
   store.setState(emptyState, true);
+}
+
+async function clearAlerts(runtime: Runtime): Promise<void> {
+  await syncAlerts(runtime);
+  if (runtime.store.getState().alertStatus.hasSyncFailed) {
+    throw new Error('syncAlerts ended with alertStatus.hasSyncFailed set');
+  }
 }
 
 /**
@@ -41,7 +50,7 @@ export async function deleteAllData(runtime: Runtime): Promise<DeletionStep[]> {
   await runStep('files', () => deleteAllFilesAndKey(runtime));
   await runStep('preferences', () => services.preferences.clear());
   resetStore(runtime);
-  await runStep('alerts', () => syncAlerts(runtime));
+  await runStep('alerts', () => clearAlerts(runtime));
   await runStep('widgets', () => publishWidgetSnapshot(runtime));
   return failedSteps;
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { MAX_PERSON_COUNT } from '../people/person';
 import {
+  alertSettingSchema,
   answerSchema,
   dailyQuestionSchema,
   dateSchema,
@@ -61,6 +62,7 @@ const listsSchema = v.object({
   documents: createListSchema(documentSchema, ['id']),
   missingFiles: createListSchema(missingFileSchema, ['id']),
   passportDetails: createListSchema(passportDetailsSchema, ['personId']),
+  alertSettings: createListSchema(alertSettingSchema, ['type']),
   questionProgress: createListSchema(questionProgressSchema, ['personId', 'questionId']),
   dailyQuestions: createListSchema(dailyQuestionSchema, ['personId', 'position']),
   answers: createListSchema(answerSchema, ['id']),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { ALERT_TYPES } from '../alerts/alertSetting';
 import { areDatesInOrder, EARLIEST_DATE } from '../dates/dateSchemas';
 import { isIsoDate } from '../dates/isoDate';
 import { CANTON_CODES } from '../people/cantons';
@@ -17,6 +18,7 @@ import { TRIP_KINDS } from '../trips/trip';
 // forms' schemas, they never depend on `today`. Each message is a `RecordFault`.
 
 const LATEST_DATE = '2999-12-31';
+const CLOCK_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 const idSchema = v.pipe(v.string(), v.nonEmpty());
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -125,6 +127,12 @@ export const passportDetailsSchema = v.object({
   name: v.string(),
   photoId: v.nullable(idSchema),
   photoMimeType: v.nullable(v.string()),
+});
+
+export const alertSettingSchema = v.object({
+  type: v.picklist(ALERT_TYPES),
+  isEnabled: v.boolean(),
+  time: v.nullable(v.pipe(v.string(), v.regex(CLOCK_TIME_PATTERN))),
 });
 
 export const answerSchema = v.object({

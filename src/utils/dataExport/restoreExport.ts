@@ -1,4 +1,5 @@
 import { insertRows, type AppDatabase } from '../database/database';
+import { alertSettings } from '../database/schema/alertSettings';
 import { documents, missingFiles } from '../database/schema/documents';
 import { letters } from '../database/schema/letters';
 import { passportDetails } from '../database/schema/passportDetails';
@@ -22,6 +23,7 @@ function replaceRows(transaction: AppDatabase, records: ExportRecords): void {
   // Cascades to every table that has a `person_id`.
   transaction.delete(people).run();
   transaction.delete(trips).run();
+  transaction.delete(alertSettings).run();
 
   insertRows(transaction, people, records.people);
   insertRows(transaction, permits, records.permits);
@@ -33,6 +35,7 @@ function replaceRows(transaction: AppDatabase, records: ExportRecords): void {
   insertRows(transaction, documents, records.documents);
   insertRows(transaction, missingFiles, records.missingFiles);
   insertRows(transaction, passportDetails, records.passportDetails);
+  insertRows(transaction, alertSettings, records.alertSettings);
   insertRows(transaction, questionProgress, records.questionProgress);
   insertRows(transaction, dailyQuestions, records.dailyQuestions);
   insertRows(transaction, answers, records.answers);

@@ -102,6 +102,7 @@ export const dataExport = {
     documents: 'Documents',
     missingFiles: 'Files to attach again',
     passportDetails: 'Passport details',
+    alertSettings: 'Alert settings',
     questionProgress: 'Questions practised',
     dailyQuestions: 'Today’s five',
     answers: 'Practice answers',

@@ -40,7 +40,9 @@ function createRowArbitrary(table, personIds) {
   return fc.record(Object.fromEntries(fields), { noNullPrototype: true });
 }
 
-function clampEndDate(row) {
+/** The app stores no reversed date range, and no `photoMimeType` without a photo. */
+function toStorableRow(row) {
+  if (row.photoId === null) return { ...row, photoMimeType: null };
   if (row.endDate && row.endDate < row.startDate) return { ...row, endDate: row.startDate };
   if (row.replyDeadline && row.replyDeadline < row.receivedOn) {
     return { ...row, replyDeadline: row.receivedOn };
@@ -49,13 +51,13 @@ function clampEndDate(row) {
 }
 
 function createTableArbitrary(table, personIds) {
-  const rows = fc.array(createRowArbitrary(table, personIds).map(clampEndDate));
+  const rows = fc.array(createRowArbitrary(table, personIds).map(toStorableRow));
   return rows.map((values) => [[table, values]]);
 }
 
 function createTripTablesArbitrary(personIds) {
   const trip = fc.tuple(
-    createRowArbitrary(trips).map(clampEndDate),
+    createRowArbitrary(trips).map(toStorableRow),
     fc.shuffledSubarray(personIds, { minLength: 1 }),
   );
   return fc.array(trip).map((entries) => [

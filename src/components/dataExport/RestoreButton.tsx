@@ -22,6 +22,8 @@ export function RestoreButton({ dataExport }: { dataExport: DataExport }) {
 
   async function runRestore() {
     setIsRestoring(true);
+    // The transaction blocks the JavaScript thread, so the busy state must render first.
+    await new Promise((resolve) => setTimeout(resolve));
     const hasSucceeded = await runAction(
       (runtime) => restoreExport(runtime, dataExport),
       t('failed'),

@@ -28,7 +28,7 @@ export const dataExport = {
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
     reading: 'Checking the file',
-    refusal: '{{cause}}\n\nNothing on this phone was changed.',
+    refusal: '{{cause}} Nothing was changed.',
     exportedOn: 'Exported on',
     twoNames: '{{firstName}} and {{secondName}}',
     inExport: 'In the export',

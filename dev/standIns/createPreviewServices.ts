@@ -6,6 +6,7 @@ import { SCENARIO_DATE } from '../scenarios/scenario';
 import { createPreviewAlertServices } from './createPreviewAlertServices';
 import { createPreviewFileServices } from './createPreviewFileServices';
 import { createPreviewNewsServices } from './createPreviewNewsServices';
+import { createPreviewPrintServices } from './createPreviewPrintServices';
 import { createPreviewWidgetServices } from './createPreviewWidgetServices';
 import { openPreviewDatabase } from './openPreviewDatabase';
 
@@ -35,6 +36,7 @@ export function createPreviewServices(): Services {
     ...createPreviewFileServices(),
     ...createPreviewWidgetServices(),
     ...createPreviewAlertServices(),
+    ...createPreviewPrintServices(),
     openDatabase: () => openPreviewDatabase(services),
     preferences: AsyncStorage,
     getNow: createClock(),

@@ -6,6 +6,7 @@ import { TODAY } from '../builders';
 import { createFakeAlertServices } from './createFakeAlertServices';
 import { createFakeFileServices } from './createFakeFileServices';
 import { createFakeNewsServices } from './createFakeNewsServices';
+import { createFakePrintServices } from './createFakePrintServices';
 import { createFakeWidgetServices } from './createFakeWidgetServices';
 
 function createFakePreferences() {
@@ -30,6 +31,7 @@ export async function createFakeServices({ today = TODAY, databaseBytes = undefi
     ...createFakeFileServices(),
     ...createFakeWidgetServices(),
     ...createFakeAlertServices(),
+    ...createFakePrintServices(),
     openDatabase: jest.fn(async () => drizzle(sqlite, DRIZZLE_OPTIONS)),
     preferences: createFakePreferences(),
     getNow: () => new Date((timestamp += 1)),

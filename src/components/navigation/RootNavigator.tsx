@@ -37,6 +37,7 @@ import { useAppStore } from '../runtime/useRuntime';
 import { AboutScreen } from '../settings/AboutScreen';
 import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { TripFormScreen } from '../trips/TripFormScreen';
+import { TripImportScreen } from '../trips/TripImportScreen';
 import { TripsScreen } from '../trips/TripsScreen';
 import { useColors } from '../ui/useColors';
 import { WidgetsScreen } from '../widgets/WidgetsScreen';
@@ -104,6 +105,7 @@ export function RootNavigator() {
               <Stack.Screen name="PassportForm" component={PassportFormScreen} />
               <Stack.Screen name="PracticeSession" component={PracticeSessionScreen} />
               <Stack.Screen name="Browser" component={BrowserScreen} />
+              <Stack.Screen name="TripImport" component={TripImportScreen} />
             </Stack.Group>
           </>
         ) : (

@@ -52,6 +52,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   About: undefined;
   Widgets: undefined;
+  TripImport: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -2,6 +2,7 @@ import type { AppDatabase } from '../database/database';
 import type { AlertServices } from './alertServices';
 import type { FileServices } from './fileServices';
 import type { NewsServices } from './newsServices';
+import type { PrintServices } from './printServices';
 import type { WidgetServices } from './widgetServices';
 
 /** View preferences. Records belong in the database, which is backed up. */
@@ -12,7 +13,8 @@ export interface Preferences {
 }
 
 /** Everything that touches the device. Each entry point passes its own implementation to `<App>`. */
-export interface Services extends AlertServices, WidgetServices, FileServices, NewsServices {
+export interface Services
+  extends PrintServices, AlertServices, WidgetServices, FileServices, NewsServices {
   openDatabase: () => Promise<AppDatabase>;
   preferences: Preferences;
   getNow: () => Date;

@@ -18,7 +18,9 @@ import { permits } from './permits';
 import { practice } from './practice';
 import { requirementRules, requirements } from './requirements';
 import { outlook, residence } from './residence';
+import { statement } from './statement';
 import { trips } from './trips';
+import { tripTransfer } from './tripTransfer';
 import { validation } from './validation';
 import { widgets } from './widgets';
 
@@ -49,10 +51,12 @@ export const english = {
   requirements,
   residence,
   routes,
+  statement,
   status,
   tabs,
   time,
   trips,
+  tripTransfer,
   upcoming,
   validation,
   welcome,

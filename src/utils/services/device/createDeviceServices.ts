@@ -10,6 +10,7 @@ import type { Services } from '../services';
 import { createDeviceAlertServices } from './createDeviceAlertServices';
 import { createDeviceFileServices } from './createDeviceFileServices';
 import { createDeviceNewsServices } from './createDeviceNewsServices';
+import { createDevicePrintServices } from './createDevicePrintServices';
 import { createDeviceWidgetServices } from './createDeviceWidgetServices';
 
 const DATABASE_NAME = 'passweg.db';
@@ -32,6 +33,7 @@ export function createDeviceServices(): Services {
     ...createDeviceFileServices(),
     ...createDeviceWidgetServices(),
     ...createDeviceAlertServices(),
+    ...createDevicePrintServices(),
     openDatabase: async () => drizzle(await openDatabaseAsync(DATABASE_NAME), DRIZZLE_OPTIONS),
     preferences: AsyncStorage,
     getNow: () => new Date(),

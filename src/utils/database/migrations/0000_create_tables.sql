@@ -1,3 +1,9 @@
+CREATE TABLE `alert_settings` (
+	`type` text PRIMARY KEY NOT NULL,
+	`is_enabled` integer NOT NULL,
+	`time` text
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`person_id` text NOT NULL,

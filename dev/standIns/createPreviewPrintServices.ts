@@ -1,0 +1,5 @@
+import type { PrintServices } from '../../src/utils/services/printServices';
+
+export function createPreviewPrintServices(): PrintServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function TripImportScreen() {
+  return null;
+}

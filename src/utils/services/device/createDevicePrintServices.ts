@@ -1,0 +1,5 @@
+import type { PrintServices } from '../printServices';
+
+export function createDevicePrintServices(): PrintServices {
+  return {};
+}

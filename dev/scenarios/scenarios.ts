@@ -1,3 +1,4 @@
+import { addLongHistory } from './addLongHistory';
 import { alertScenarios } from './alertScenarios';
 import { documentScenarios } from './documentScenarios';
 import { eligibilityScenarios } from './eligibilityScenarios';
@@ -15,6 +16,7 @@ const SCENARIOS: Record<string, Scenario> = {
   ...practiceScenarios,
   ...newsScenarios,
   ...alertScenarios,
+  longHistory: addLongHistory,
 };
 
 export function getScenario(name: string): Scenario {

@@ -7,6 +7,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../ui/Card';
 import { Introduction } from '../ui/Introduction';
@@ -15,74 +16,63 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatementRow } from './StatementRow';
 
+const SECTIONS = [
+  {
+    name: 'stored',
+    tone: 'neutral',
+    rows: [
+      { key: 'stored.records', icon: Database },
+      { key: 'stored.files', icon: Lock },
+      { key: 'stored.preferences', icon: SlidersHorizontal },
+    ],
+  },
+  {
+    name: 'backup',
+    tone: 'info',
+    rows: [
+      { key: 'backup.included', icon: CloudUpload },
+      { key: 'backup.excluded', icon: CloudOff },
+    ],
+  },
+  {
+    name: 'outside',
+    tone: 'accent',
+    rows: [
+      { key: 'outside.alerts', icon: Bell },
+      { key: 'outside.widgets', icon: LayoutGrid },
+    ],
+  },
+  {
+    name: 'network',
+    tone: 'warning',
+    rows: [
+      { key: 'network.news', icon: Newspaper },
+      { key: 'network.pages', icon: Globe },
+    ],
+  },
+] as const;
+
 export function PrivacyScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('translation', { keyPrefix: 'about.privacy' });
   return (
-    <Screen header={<ScreenHeader title={t('about.privacy.title')} />}>
-      <Introduction title={t('about.privacy.headline')} body={t('about.privacy.lead')} />
-      <SectionHeader title={t('about.privacy.stored.heading')} />
-      <RowGroup>
-        <StatementRow
-          icon={Database}
-          title={t('about.privacy.stored.records.title')}
-          body={t('about.privacy.stored.records.body')}
-        />
-        <StatementRow
-          icon={Lock}
-          title={t('about.privacy.stored.files.title')}
-          body={t('about.privacy.stored.files.body')}
-        />
-        <StatementRow
-          icon={SlidersHorizontal}
-          title={t('about.privacy.stored.preferences.title')}
-          body={t('about.privacy.stored.preferences.body')}
-        />
-      </RowGroup>
-      <SectionHeader title={t('about.privacy.backup.heading')} />
-      <RowGroup>
-        <StatementRow
-          icon={CloudUpload}
-          tone="info"
-          title={t('about.privacy.backup.included.title')}
-          body={t('about.privacy.backup.included.body')}
-        />
-        <StatementRow
-          icon={CloudOff}
-          tone="info"
-          title={t('about.privacy.backup.excluded.title')}
-          body={t('about.privacy.backup.excluded.body')}
-        />
-      </RowGroup>
-      <SectionHeader title={t('about.privacy.outside.heading')} />
-      <RowGroup>
-        <StatementRow
-          icon={Bell}
-          tone="accent"
-          title={t('about.privacy.outside.alerts.title')}
-          body={t('about.privacy.outside.alerts.body')}
-        />
-        <StatementRow
-          icon={LayoutGrid}
-          tone="accent"
-          title={t('about.privacy.outside.widgets.title')}
-          body={t('about.privacy.outside.widgets.body')}
-        />
-      </RowGroup>
-      <SectionHeader title={t('about.privacy.network.heading')} />
-      <RowGroup>
-        <StatementRow
-          icon={Newspaper}
-          tone="warning"
-          title={t('about.privacy.network.news.title')}
-          body={t('about.privacy.network.news.body')}
-        />
-        <StatementRow
-          icon={Globe}
-          tone="warning"
-          title={t('about.privacy.network.pages.title')}
-          body={t('about.privacy.network.pages.body')}
-        />
-      </RowGroup>
+    <Screen header={<ScreenHeader title={t('title')} />}>
+      <Introduction title={t('headline')} body={t('lead')} />
+      {SECTIONS.map(({ name, tone, rows }) => (
+        <Fragment key={name}>
+          <SectionHeader title={t(`${name}.heading`)} />
+          <RowGroup>
+            {rows.map(({ key, icon }) => (
+              <StatementRow
+                key={key}
+                icon={icon}
+                tone={tone}
+                title={t(`${key}.title`)}
+                body={t(`${key}.body`)}
+              />
+            ))}
+          </RowGroup>
+        </Fragment>
+      ))}
     </Screen>
   );
 }

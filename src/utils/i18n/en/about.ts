@@ -82,7 +82,7 @@ export const about = {
       },
       widgets: {
         title: 'Widgets',
-        body: 'Passweg shares the selected person’s figures with your phone’s widget area: residence time, longest stay abroad and today’s five, with the newest headline. Anyone who sees your home or lock screen can read a widget that you add there.',
+        body: 'Passweg shares the selected person’s figures with your phone’s widget area: residence time, longest stay abroad and today’s five, with the newest headline and, if there are two of you, the name. Anyone who sees your home or lock screen can read a widget that you add there.',
       },
     },
     network: {

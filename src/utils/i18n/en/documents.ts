@@ -52,7 +52,7 @@ export const documents = {
   },
   missing: {
     title: 'Attach these again',
-    body: 'Your records are here, but these files are not. Passweg keeps them out of backups, so they don’t come back after a restore.',
+    body: 'Your records are here, but these files are not. Passweg keeps them out of backups and exports, so they don’t come back after a restore.',
     passportPhoto: 'Your photo',
     confirm: 'Got it',
   },

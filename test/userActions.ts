@@ -1,9 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/onboarding/DoubleTapGuard';
 import { advanceTime } from './renderApp';
 
 export async function pressByRole(role, name) {
   await userEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
+  if (screen.queryByText('Skip')) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export async function pressButton(name) {

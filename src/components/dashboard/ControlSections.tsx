@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
+import type { Eligibility } from '../../utils/eligibility/assessEligibility';
 import type { Requirement } from '../../utils/requirements/listRequirements';
 import { isMarkedKind } from '../../utils/requirements/requirement';
 import { RequirementRow } from '../eligibility/RequirementRow';
@@ -14,19 +15,26 @@ import { IconTile } from '../ui/Tile';
 
 const MAX_ROW_COUNT = 3;
 
-/** A computed requirement is unknown only until the user gives a missing answer. */
-function isActionable({ kind, status }: Requirement): boolean {
-  return isMarkedKind(kind) || status === 'unknown';
+/** A computed requirement is actionable while an answer is missing or the C can be asked for. */
+function isActionable({ kind, status }: Requirement, { residence, today }: Eligibility): boolean {
+  if (isMarkedKind(kind) || status === 'unknown') return true;
+  const requestDate = residence?.cPermitCount.requestDate ?? null;
+  return kind === 'cPermit' && status === 'notMet' && requestDate !== null && requestDate <= today;
 }
 
 /** The open requirements, split into what the user can act on and what they have to wait for. */
 export function ControlSections() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { requirements, route } = useEligibility();
+  const eligibility = useEligibility();
+  const { requirements, route } = eligibility;
   const openRequirements = requirements.filter(({ status }) => status !== 'met');
-  const actionableRequirements = openRequirements.filter(isActionable);
-  const awaitedRequirements = openRequirements.filter((requirement) => !isActionable(requirement));
+  const actionableRequirements = openRequirements.filter((requirement) =>
+    isActionable(requirement, eligibility),
+  );
+  const awaitedRequirements = openRequirements.filter(
+    (requirement) => !actionableRequirements.includes(requirement),
+  );
   const showAllAction = {
     label: t('dashboard.control.showAll', { count: actionableRequirements.length }),
     onPress: () => navigation.navigate('Tabs', { screen: 'Eligibility' }),

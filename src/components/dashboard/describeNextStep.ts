@@ -70,6 +70,13 @@ export function describeNextStep(
       return describeExpiredPermit(step.renewal);
     case 'renewPermit':
       return describeRenewal(step.renewal, step.window);
+    case 'confirmPermit':
+      return {
+        title: t('nextStep.confirmPermit.title'),
+        body: step.lastSafeReturnDate
+          ? t('nextStep.confirmPermit.avoidable', { date: step.lastSafeReturnDate })
+          : t('nextStep.confirmPermit.body'),
+      };
     case 'fillGaps':
       return {
         title: t('nextStep.fillGaps.title'),

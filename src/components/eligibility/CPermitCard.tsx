@@ -110,11 +110,19 @@ export function CPermitCard() {
           <RenewalCountdown renewal={renewal} />
         </>
       )}
+      {!current && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('nextStep.addPermit.title')}
+          onPress={() => navigation.navigate('PermitForm')}
+        />
+      )}
       {current?.endDate === null && (
         <Button
           isCompact
           variant="secondary"
-          label={t('eligibility.cPermit.addEndDate')}
+          label={t(`eligibility.cPermit.${current.type === 'C' ? 'addCardEndDate' : 'addEndDate'}`)}
           onPress={() => navigation.navigate('PermitForm', { permitId: current.id })}
         />
       )}

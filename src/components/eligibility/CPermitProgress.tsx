@@ -59,12 +59,14 @@ export function CPermitProgress({
       <MutedText>{hasAppliedForCPermit ? t('eligibility.cPermit.applied') : requestText}</MutedText>
       {isWaitingForUnbrokenYears && <MutedText>{t('eligibility.cPermit.unbroken')}</MutedText>}
       {includesAssumedDays && <MutedText>{t('eligibility.cPermit.assumed')}</MutedText>}
-      <View style={styles.link}>
-        <TextButton
-          label={t(`eligibility.cPermit.${hasEarlyCEligibility ? 'earlyMarked' : 'earlyPrompt'}`)}
-          onPress={() => navigation.navigate('EarlyCPermit')}
-        />
-      </View>
+      {(hasEarlyCEligibility || requestDate > today) && (
+        <View style={styles.link}>
+          <TextButton
+            label={t(`eligibility.cPermit.${hasEarlyCEligibility ? 'earlyMarked' : 'earlyPrompt'}`)}
+            onPress={() => navigation.navigate('EarlyCPermit')}
+          />
+        </View>
+      )}
     </Column>
   );
 }

@@ -21,6 +21,7 @@ import { Stage } from './Stage';
 /** 4 once all three stages are done. */
 function getCurrentStageNumber({ profile, route, permit, requirements }: Eligibility): number {
   if (profile.person.filedDate) return 4;
+  if (permit.isValidityInDoubt) return 1;
   if (route === 'ordinary' && permit.cPermitStatus !== 'met') return 1;
   return requirements.every(({ status }) => status === 'met') ? 3 : 2;
 }
@@ -58,7 +59,11 @@ export function EligibilityScreen() {
         </Notice>
       )}
       <View style={styles.stages}>
-        <Stage number={1} currentNumber={currentNumber} title={t('eligibility.stages.cPermit')}>
+        <Stage
+          number={1}
+          currentNumber={currentNumber}
+          title={t(`eligibility.stages.${routeChoice.route === 'ordinary' ? 'cPermit' : 'permit'}`)}
+        >
           <CPermitCard />
         </Stage>
         <Stage

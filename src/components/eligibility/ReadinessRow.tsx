@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Eligibility } from '../../utils/eligibility/assessEligibility';
-import { describeOutlook } from '../../utils/eligibility/describeOutlook';
+import { describeFilingObstacle } from '../../utils/requirements/requirementText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ListRow } from '../ui/ListRow';
 
@@ -8,7 +8,7 @@ import { ListRow } from '../ui/ListRow';
 export function ReadinessRow({ eligibility }: { eligibility: Eligibility }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { profile, requirements, residence, route, isReadyToFile } = eligibility;
+  const { profile, route, isReadyToFile } = eligibility;
   const { filedDate } = profile.person;
   const openFiling = () => navigation.navigate('Filing');
 
@@ -30,15 +30,10 @@ export function ReadinessRow({ eligibility }: { eligibility: Eligibility }) {
     );
   }
 
-  const openCount = requirements.filter(({ status }) => status !== 'met').length;
-  const obstacle =
-    openCount === 0 && residence
-      ? (describeOutlook(residence, route).statutoryLine ?? t('outlook.assumedBody'))
-      : t('eligibility.filing.openRequirements', { count: openCount });
   return (
     <ListRow
       title={t('eligibility.filing.notReadyTitle')}
-      subtitle={obstacle}
+      subtitle={describeFilingObstacle(eligibility)}
       onPress={openFiling}
     />
   );

@@ -21,6 +21,8 @@ const RULE_ARTICLES = {
   openProceedings: LAW_ARTICLES.record,
   debts: LAW_ARTICLES.record,
   values: LAW_ARTICLES.values,
+  familyIntegration: LAW_ARTICLES.integration,
+  security: LAW_ARTICLES.security,
   cantonalMinimum: LAW_ARTICLES.cantonalResidence,
 };
 
@@ -34,7 +36,14 @@ const REQUIREMENT_RULES: Record<ExplainedKind, (keyof typeof RULE_ARTICLES)[]> =
   languageWritten: ['languageLevels', 'languageProof', 'exceptions'],
   civicsKnowledge: ['familiarity', 'knowledgeTest'],
   workEducation: ['livelihood', 'socialAssistance', 'exceptions'],
-  cleanRecord: ['convictions', 'openProceedings', 'debts', 'values'],
+  cleanRecord: [
+    'convictions',
+    'openProceedings',
+    'debts',
+    'values',
+    'familyIntegration',
+    'security',
+  ],
   cantonalResidence: ['cantonalMinimum'],
 };
 

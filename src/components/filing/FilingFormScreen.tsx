@@ -12,7 +12,8 @@ import { useAppForm } from '../ui/form/useAppForm';
 import { useFormExit } from '../ui/form/useFormExit';
 import { Introduction } from '../ui/Introduction';
 
-const WITHDRAWN_FILING = {
+const WITHDRAWN_FILING: Partial<Person> = {
+  routeOverride: 'auto',
   filedDate: null,
   filedCanton: null,
   decisionDate: null,

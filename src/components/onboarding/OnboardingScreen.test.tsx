@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { chooseOption, enterDate, pressButton, skipQuestions } from '../../../test/userActions';
 
@@ -96,4 +96,10 @@ test('the answers survive a failed write', async () => {
   services.setDatabaseReadOnly(false);
   await pressButton('See where you stand');
   expect(screen.getByText('1,461')).toBeOnTheScreen();
+});
+
+test('a double tap on Skip skips one question', async () => {
+  await userEvent.press(screen.getByText('Skip'));
+  await userEvent.press(screen.getByText('Skip'));
+  expect(screen.getByText('Which permit do you hold today?')).toBeOnTheScreen();
 });

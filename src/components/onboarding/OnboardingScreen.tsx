@@ -13,6 +13,7 @@ import { useAppStore } from '../runtime/useRuntime';
 import { useConfirmDiscard, useFormExit } from '../ui/form/useFormExit';
 import { useHardwareBack } from '../ui/useHardwareBack';
 import { ANSWER_QUESTIONS } from './answerQuestions';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OnboardingHeader } from './OnboardingHeader';
 import { QuestionFrameContext, type DraftQuestionProps } from './QuestionLayout';
 import { EarlierPermitsQuestion } from './questions/EarlierPermitsQuestion';
@@ -79,11 +80,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const submitLabel = t(step === steps.at(-1) ? 'onboarding.finish' : 'common.continue');
   return (
     <QuestionFrameContext value={{ header, submitLabel, isAddingSecondAdult: isSecondAdult }}>
-      <Question
-        step={step}
-        draft={draft}
-        onAnswer={(changes) => goForward({ ...draft, ...changes })}
-      />
+      <DoubleTapGuard key={step}>
+        <Question
+          step={step}
+          draft={draft}
+          onAnswer={(changes) => goForward({ ...draft, ...changes })}
+        />
+      </DoubleTapGuard>
     </QuestionFrameContext>
   );
 }

@@ -10,15 +10,18 @@ import { Notice } from '../ui/Notice';
 export function LapseNotice() {
   const { t } = useTranslation();
   const runAction = useRunAction();
-  const { current, mayHaveLapsed, confirmationDate } = useEligibility().permit;
+  const { current, mayHaveLapsed, confirmationDate, lastSafeReturnDate } = useEligibility().permit;
   if (!current || !mayHaveLapsed) return null;
+
+  const adviceKey = current.type === 'C' ? 'returnOrPreserve' : 'returnBy';
+  const text = lastSafeReturnDate
+    ? {
+        title: t('permits.lapse.avoidableTitle'),
+        body: t(`permits.lapse.${adviceKey}`, { date: lastSafeReturnDate }),
+      }
+    : { title: t('permits.lapse.title'), body: t('permits.lapse.body') };
   return (
-    <Notice
-      tone="warning"
-      icon={TriangleAlert}
-      title={t('permits.lapse.title')}
-      body={t('permits.lapse.body')}
-    >
+    <Notice tone="warning" icon={TriangleAlert} {...text}>
       <Button
         isCompact
         variant="surface"

@@ -93,6 +93,12 @@ describe('ready to file', () => {
     ).toBe(false);
   });
 
+  test('does not hold on the simplified route with an expired permit', () => {
+    const person = { maritalStatus: 'married', hasSwissSpouse: true, marriageDate: '2020-01-01' };
+    const permits = [buildPermit('B', '2018-01-01', { endDate: '2026-06-01' })];
+    expect(assessCHolder('2018-01-01', { person, permits }).isReadyToFile).toBe(false);
+  });
+
   test('does not hold on the simplified route while the years are assumed', () => {
     const person = { maritalStatus: 'married', hasSwissSpouse: true, marriageDate: '2020-01-01' };
     expect(assessCHolder('2020-01-01', { person, permits: [] }).isReadyToFile).toBe(false);

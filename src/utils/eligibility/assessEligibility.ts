@@ -44,6 +44,7 @@ export function assessEligibility(profile: Profile, today: IsoDate): Eligibility
     isReadyToFile:
       requirements.every((requirement) => requirement.status === 'met') &&
       progress?.statutoryCompletionDate === today &&
-      !progress.dependsOnAssumedDays,
+      !progress.dependsOnAssumedDays &&
+      !permit.isValidityInDoubt,
   };
 }

@@ -16,6 +16,8 @@ export interface PermitAssessment {
   cPermitStatus: CPermitStatus;
   renewal: PermitRenewal | null;
   mayHaveLapsed: boolean;
+  /** It may have lapsed, or it has expired without a filed renewal. An expired C card does not count. */
+  isValidityInDoubt: boolean;
   /** The `confirmedOn` that "I still hold this permit" stores: today, or the end of the absence. */
   confirmationDate: IsoDate;
   /** Null unless the person is abroad and can still return in time. */
@@ -31,11 +33,14 @@ export function assessPermit(
   const currentDay = toEpochDay(today);
   const absence = absences.findLast((candidate) => containsDay(candidate, currentDay));
   const returnDate = absence && getLastSafeReturnDate(absence, current?.type ?? 'other');
+  const renewal = getPermitRenewal(permits, today);
+  const hasLapseRisk = current !== null && mayHaveLapsed(current, absences);
   return {
     current,
     cPermitStatus: getCPermitStatus(permits, absences, today),
-    renewal: getPermitRenewal(permits, today),
-    mayHaveLapsed: current !== null && mayHaveLapsed(current, absences),
+    renewal,
+    mayHaveLapsed: hasLapseRisk,
+    isValidityInDoubt: hasLapseRisk || (renewal?.state === 'expired' && current?.type !== 'C'),
     confirmationDate: absence ? toIsoDate(absence.end - 1) : today,
     lastSafeReturnDate: returnDate && returnDate >= today ? returnDate : null,
   };

@@ -15,8 +15,9 @@ import { getRouteProgress, type RouteProgress } from './routeProgress';
 
 interface Interruption {
   startDate: IsoDate;
-  endDate: IsoDate;
   isUnderWay: boolean;
+  /** It has no return date, so the projections assume a return today. */
+  isOpenEnded: boolean;
 }
 
 /** Everything that follows from a person's residence history. */
@@ -33,13 +34,17 @@ export interface ResidenceAssessment {
   cPermitCount: CPermitCount;
 }
 
-function findLastInterruption({ absences, today }: Timeline): Interruption | null {
+function findLastInterruption(
+  { absences, today }: Timeline,
+  { trips }: Profile,
+): Interruption | null {
   const absence = absences.findLast(isInterruption);
   if (!absence) return null;
+  const isUnderWay = containsDay(absence, today);
   return {
     startDate: toIsoDate(absence.start),
-    endDate: toIsoDate(absence.end - 1),
-    isUnderWay: containsDay(absence, today),
+    isUnderWay,
+    isOpenEnded: isUnderWay && trips.some((trip) => trip.endDate === null),
   };
 }
 
@@ -76,7 +81,7 @@ export function assessResidence(profile: Profile, today: IsoDate): ResidenceAsse
       ),
     },
     unbrokenDays: simplified.unbrokenDays,
-    lastInterruption: findLastInterruption(timeline),
+    lastInterruption: findLastInterruption(timeline, profile),
     lastRecentRuleDate: findLastRecentRuleDate(timeline),
     gaps: listPermitGaps(timeline),
     cPermitCount: countTowardCPermit(timeline, hasEarlyCEligibility),

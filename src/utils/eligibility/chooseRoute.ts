@@ -9,20 +9,27 @@ const REQUIRED_MARRIAGE_YEARS = 3;
 
 export type RouteReason =
   | 'marriageUnanswered'
+  | 'weddingUnanswered'
   | 'noSwissSpouse'
   | 'registeredPartnership'
   | 'spouseNaturalisedLater'
   | 'override'
   | 'sooner'
+  | 'soonerWithCPermit'
   | 'tie'
   | 'noDates';
+
+/** Null where unknown. */
+type RouteDates = Record<NaturalisationRoute, IsoDate | null>;
 
 export interface RouteChoice {
   route: NaturalisationRoute;
   reason: RouteReason;
   isSimplifiedOpen: boolean;
-  /** Projections of when each route's waiting periods are over. Null where unknown. */
-  readyDates: Record<NaturalisationRoute, IsoDate | null>;
+  /** From when the C permit is held or can be asked for, and the third anniversary. */
+  conditionDates: RouteDates;
+  /** The later of each route's condition date and its projected completion date. */
+  readyDates: RouteDates;
 }
 
 export function getThirdAnniversary({ marriageDate }: Person): IsoDate | null {
@@ -44,37 +51,37 @@ function getLaterKnownDate(first: IsoDate | null, second: IsoDate | null): IsoDa
   return first && second && getLaterDate(first, second);
 }
 
-function getReadyDates({ person, permits }: Profile, residence: ResidenceAssessment | null) {
-  if (!residence) return { ordinary: null, simplified: null };
-  const { ordinary, simplified } = residence.progress;
-  const lastPermit = sortPermits(permits).at(-1);
-  const cPermitDate =
-    lastPermit?.type === 'C' ? lastPermit.startDate : residence.cPermitCount.requestDate;
-  return {
-    ordinary: getLaterKnownDate(ordinary.projectedCompletionDate, cPermitDate),
-    simplified: getLaterKnownDate(simplified.projectedCompletionDate, getThirdAnniversary(person)),
-  };
-}
-
 /** An unknown date is the latest, and a tie goes to the simplified route. */
-function compareReadyDates({
-  ordinary,
-  simplified,
-}: RouteChoice['readyDates']): Pick<RouteChoice, 'route' | 'reason'> {
+function compareReadyDates(
+  { ordinary, simplified }: RouteDates,
+  hasCPermit: boolean,
+): Pick<RouteChoice, 'route' | 'reason'> {
   if (ordinary === simplified) return { route: 'simplified', reason: ordinary ? 'tie' : 'noDates' };
   const isOrdinarySooner = ordinary !== null && (simplified === null || ordinary < simplified);
-  return { route: isOrdinarySooner ? 'ordinary' : 'simplified', reason: 'sooner' };
+  if (!isOrdinarySooner) return { route: 'simplified', reason: 'sooner' };
+  return { route: 'ordinary', reason: hasCPermit ? 'sooner' : 'soonerWithCPermit' };
 }
 
-export function chooseRoute(profile: Profile, residence: ResidenceAssessment | null): RouteChoice {
-  const readyDates = getReadyDates(profile, residence);
-  const closedReason = findClosedReason(profile.person);
-  if (closedReason) {
-    return { route: 'ordinary', reason: closedReason, isSimplifiedOpen: false, readyDates };
-  }
-  const { routeOverride } = profile.person;
-  if (routeOverride !== 'auto') {
-    return { route: routeOverride, reason: 'override', isSimplifiedOpen: true, readyDates };
-  }
-  return { ...compareReadyDates(readyDates), isSimplifiedOpen: true, readyDates };
+export function chooseRoute(
+  { person, permits }: Profile,
+  residence: ResidenceAssessment | null,
+): RouteChoice {
+  const lastPermit = sortPermits(permits).at(-1);
+  const hasCPermit = lastPermit?.type === 'C';
+  const conditionDates = {
+    ordinary: hasCPermit ? lastPermit.startDate : (residence?.cPermitCount.requestDate ?? null),
+    simplified: getThirdAnniversary(person),
+  };
+  const getReadyDate = (route: NaturalisationRoute) =>
+    residence &&
+    getLaterKnownDate(residence.progress[route].projectedCompletionDate, conditionDates[route]);
+  const readyDates = { ordinary: getReadyDate('ordinary'), simplified: getReadyDate('simplified') };
+  const closedReason = findClosedReason(person);
+  const details = { conditionDates, readyDates, isSimplifiedOpen: closedReason === null };
+
+  if (closedReason) return { ...details, route: 'ordinary', reason: closedReason };
+  if (person.routeOverride !== 'auto')
+    return { ...details, route: person.routeOverride, reason: 'override' };
+  const { route, reason } = compareReadyDates(readyDates, hasCPermit);
+  return { ...details, route, reason: person.marriageDate ? reason : 'weddingUnanswered' };
 }

@@ -51,7 +51,8 @@ function summariseMissingYears(
 ): Summary {
   const { lastInterruption, timeline } = residence;
   const date = residence.progress[route].projectedCompletionDate;
-  const projectionLines = date ? [t('outlook.projectedLine', { date })] : [];
+  const projectionKey = lastInterruption?.isOpenEnded ? 'returnTodayLine' : 'projectedLine';
+  const projectionLines = date ? [t(`outlook.${projectionKey}`, { date })] : [];
   if (lastInterruption?.isUnderWay) {
     return {
       title: t('outlook.interruptedTitle'),
@@ -78,6 +79,22 @@ function summariseMissingYears(
   return { title: t('outlook.projected', { date }), lines: [t('outlook.projectionNote')] };
 }
 
+/** The ordinary route's other dates, where they limit when the person can file. */
+function listOrdinaryLimits({
+  cPermitCount,
+  counts,
+  lastRecentRuleDate,
+}: ResidenceAssessment): string[] {
+  const { requestDate } = cPermitCount;
+  const lines: string[] = [];
+  const completionDates = [counts.projectedCompletionDate, counts.statutoryCompletionDate];
+  if (requestDate && completionDates.every((date) => date !== null && date < requestDate)) {
+    lines.push(t('outlook.cPermitLater', { date: requestDate }));
+  }
+  if (lastRecentRuleDate) lines.push(t('outlook.recentRuleEnds', { date: lastRecentRuleDate }));
+  return lines;
+}
+
 export function describeOutlook(
   residence: ResidenceAssessment,
   route: NaturalisationRoute,
@@ -86,8 +103,6 @@ export function describeOutlook(
   const { title, lines } = progress.hasYears
     ? summariseCompleteYears(residence, route)
     : summariseMissingYears(residence, route);
-  if (route === 'ordinary' && residence.lastRecentRuleDate) {
-    lines.push(t('outlook.recentRuleEnds', { date: residence.lastRecentRuleDate }));
-  }
+  if (route === 'ordinary') lines.push(...listOrdinaryLimits(residence));
   return { title, lines, statutoryLine: describeStatutoryDate(progress) };
 }

@@ -16,7 +16,8 @@ type StepDetails =
   | { kind: 'fillGaps'; assumedDays: number }
   | { kind: 'replaceDocument'; document: EvidenceDocument }
   | { kind: 'markRequirement' | 'meetRequirement'; requirementKind: RequirementKind }
-  | { kind: 'confirmPermit' | 'addArrival' | 'addPermit' | 'addWeddingDate' }
+  | { kind: 'confirmPermit'; lastSafeReturnDate: IsoDate | null }
+  | { kind: 'addArrival' | 'addPermit' | 'addWeddingDate' }
   | { kind: 'requestCPermit' | 'checkEarlyCPermit' | 'addTrips' | 'confirmYears' }
   | { kind: 'readyToFile' | 'applyForPassport' | 'dailyQuestions' };
 
@@ -37,14 +38,14 @@ function listReturnSteps({ permit, today }: Eligibility): NextStep[] {
 }
 
 function listPermitSteps({ permit }: Eligibility): NextStep[] {
-  const { renewal } = permit;
+  const { renewal, lastSafeReturnDate } = permit;
   const steps: NextStep[] = [];
   if (renewal?.state === 'expired') {
     steps.push({ kind: 'permitExpired', renewal });
   } else if (renewal?.window && renewal.isDue && renewal.state !== 'renewalFiled') {
     steps.push({ kind: 'renewPermit', renewal, window: renewal.window });
   }
-  if (permit.mayHaveLapsed) steps.push({ kind: 'confirmPermit' });
+  if (permit.mayHaveLapsed) steps.push({ kind: 'confirmPermit', lastSafeReturnDate });
   return steps;
 }
 

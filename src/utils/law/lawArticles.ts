@@ -1,11 +1,10 @@
 import { t } from '../i18n/i18n';
 
-// Fedlex has no English text of the two ordinances.
+// Fedlex has no English text of the ordinance.
 const ACT_URLS = {
   SCA: 'https://www.fedlex.admin.ch/eli/cc/2016/404/en',
   SCO: 'https://www.fedlex.admin.ch/eli/cc/2016/405/de',
   FNIA: 'https://www.fedlex.admin.ch/eli/cc/2007/758/en',
-  VZAE: 'https://www.fedlex.admin.ch/eli/cc/2007/759/de',
 };
 
 export interface LawArticle {
@@ -15,6 +14,8 @@ export interface LawArticle {
 
 export const LAW_ARTICLES = {
   ordinaryResidence: { act: 'SCA', number: 9 },
+  security: { act: 'SCA', number: 11 },
+  integration: { act: 'SCA', number: 12 },
   cantonalResidence: { act: 'SCA', number: 18 },
   simplifiedRoute: { act: 'SCA', number: 21 },
   countedTime: { act: 'SCA', number: 33 },
@@ -28,8 +29,6 @@ export const LAW_ARTICLES = {
   workOrStudyAbroad: { act: 'SCO', number: 16 },
   cPermit: { act: 'FNIA', number: 34 },
   permitLapse: { act: 'FNIA', number: 61 },
-  bPermitRenewal: { act: 'VZAE', number: 59 },
-  cCardRenewal: { act: 'VZAE', number: 63 },
 } satisfies Record<string, LawArticle>;
 
 export function getArticleUrl({ act, number }: LawArticle): string {

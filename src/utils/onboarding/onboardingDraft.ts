@@ -1,6 +1,6 @@
 import { addDays, type IsoDate } from '../dates/isoDate';
 import { EMPTY_ANSWERS, isMarriedToSwiss, type PersonAnswers } from '../people/person';
-import type { PermitInput } from '../permits/permit';
+import { sortPermits, type PermitInput } from '../permits/permit';
 import type { TripFacts } from '../trips/trip';
 
 /** What onboarding has collected so far. Nothing is stored before the last question. */
@@ -53,10 +53,20 @@ export function listOnboardingSteps(draft: OnboardingDraft): OnboardingStep[] {
   });
 }
 
-/** Leaves out `earlierPermits` if a changed answer has removed their question. */
+/** An earlier permit that the current one merely renews becomes part of it. */
 export function listDraftPermits(draft: OnboardingDraft): PermitInput[] {
-  if (!draft.currentPermit) return [];
-  return [...(getEarlierPermitGap(draft) ? draft.earlierPermits : []), draft.currentPermit];
+  const { currentPermit, earlierPermits } = draft;
+  const gap = getEarlierPermitGap(draft);
+  if (!currentPermit) return [];
+  // A changed answer can remove the question that `earlierPermits` answered.
+  if (!gap) return [currentPermit];
+
+  const previousPermit = sortPermits(earlierPermits).at(-1);
+  if (previousPermit?.type !== currentPermit.type || previousPermit.endDate !== gap.endDate) {
+    return [...earlierPermits, currentPermit];
+  }
+  const otherPermits = earlierPermits.filter((permit) => permit !== previousPermit);
+  return [...otherPermits, { ...currentPermit, startDate: previousPermit.startDate }];
 }
 
 export const SKIPPED_ANSWERS: Record<AnswerStep, Partial<PersonAnswers>> = {

@@ -1,6 +1,7 @@
 import type { Eligibility } from '../eligibility/assessEligibility';
 import { getThirdAnniversary } from '../eligibility/chooseRoute';
 import { describeOutlook } from '../eligibility/describeOutlook';
+import { listThresholds } from '../eligibility/listThresholds';
 import { t } from '../i18n/i18n';
 import { getIntegrationRules } from './cantonalRules';
 import type { Requirement } from './listRequirements';
@@ -19,10 +20,18 @@ export function getRequirementTitle(
 
 function describeResidence({ residence, route }: Eligibility): string {
   if (!residence) return t('eligibility.summary.noArrival');
-  const { hasYears, countedDays: days, requiredDays } = residence.progress[route];
-  if (hasYears) return describeOutlook(residence, route).title;
-  if (days >= requiredDays) return t('eligibility.summary.otherCountMissing');
-  return t('residence.thresholds.figures', { days, requiredDays });
+  if (residence.lastInterruption?.isUnderWay) {
+    return t('eligibility.summary.interrupted', { date: residence.lastInterruption.startDate });
+  }
+  const thresholds = listThresholds(residence, route);
+  const unmetThreshold = thresholds.find(({ isMet }) => !isMet);
+  if (!unmetThreshold || residence.progress[route].hasYears)
+    return describeOutlook(residence, route).title;
+
+  const { name, days, requiredDays } = unmetThreshold;
+  const value = t('residence.thresholds.figures', { days, requiredDays });
+  if (unmetThreshold === thresholds[0]) return value;
+  return t('common.labelledValue', { label: t(`residence.thresholds.${name}`), value });
 }
 
 function describeCPermit({ status }: Requirement, { permit }: Eligibility): string {
@@ -51,4 +60,17 @@ export function describeRequirementState(
   if (kind === 'marriage') return describeMarriage(eligibility);
   if (documents.length > 0) return t('eligibility.summary.documents', { count: documents.length });
   return t(status === 'unknown' ? 'eligibility.summary.unmarked' : 'eligibility.summary.marked');
+}
+
+/** Why the person is not ready to file. */
+export function describeFilingObstacle({
+  requirements,
+  residence,
+  route,
+  permit,
+}: Eligibility): string {
+  const count = requirements.filter(({ status }) => status !== 'met').length;
+  if (count > 0 || !residence) return t('eligibility.filing.openRequirements', { count });
+  if (permit.isValidityInDoubt) return t('eligibility.filing.needsValidPermit');
+  return describeOutlook(residence, route).statutoryLine ?? t('outlook.assumedBody');
 }

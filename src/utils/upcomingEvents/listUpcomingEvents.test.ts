@@ -63,3 +63,8 @@ test('the projected completion is listed', () => {
 test('complete years are no event', () => {
   expect(listEvents({ person: { arrivalDate: '2010-01-01' } })).toEqual([]);
 });
+
+test('a move abroad without a return date has no completion event', () => {
+  const trips = [buildTrip('2026-06-01', null, { kind: 'deregistered' })];
+  expect(listEvents({ person: { arrivalDate: '2010-01-01' }, trips })).toEqual([]);
+});

@@ -20,9 +20,16 @@ export function isDeadline({ kind }: UpcomingEvent): boolean {
   return kind !== 'residenceComplete' && kind !== 'tripEnd' && kind !== 'renewalWindowOpening';
 }
 
-function listResidenceEvents({ profile, progress, permit }: Eligibility): UpcomingEvent[] {
+function listResidenceEvents({
+  profile,
+  residence,
+  progress,
+  permit,
+}: Eligibility): UpcomingEvent[] {
   const events: UpcomingEvent[] = [];
-  if (progress?.projectedCompletionDate && !progress.hasYears && !profile.person.filedDate) {
+  const isProjectionRelevant =
+    !profile.person.filedDate && !residence?.lastInterruption?.isOpenEnded;
+  if (progress?.projectedCompletionDate && !progress.hasYears && isProjectionRelevant) {
     const date = progress.projectedCompletionDate;
     events.push({ id: 'residenceComplete', kind: 'residenceComplete', date });
   }

@@ -64,7 +64,6 @@ export const law = {
     SCA: 'Citizenship Act',
     SCO: 'Citizenship Ordinance',
     FNIA: 'Foreign Nationals Act',
-    VZAE: 'Admission Ordinance',
   },
   citation: '{{act}}, Art.\u00a0{{number}}',
   shortCitation: 'Art.\u00a0{{number}}',

@@ -69,7 +69,11 @@ export const nextStep = {
     windowOpen: 'Apply by {{deadline, shortDate}} at the latest',
     deadlinePassed: 'The deadline was {{deadline, shortDate}}. Contact your migration office.',
   },
-  confirmPermit: { title: 'Check your permit', body: 'A long stay abroad may have ended it' },
+  confirmPermit: {
+    title: 'Check your permit',
+    body: 'A long stay abroad may have ended it',
+    avoidable: 'It could end if you stay away past {{date, shortDate}}',
+  },
   addArrival: { title: 'Add your arrival date', body: 'We count your days from there' },
   addPermit: { title: 'Add your permit', body: 'It decides which days count' },
   addWeddingDate: { title: 'Add your wedding date', body: 'It decides which route is sooner' },
@@ -80,7 +84,7 @@ export const nextStep = {
   },
   requestCPermit: {
     title: 'Ask for your C permit',
-    body: 'You have the years. Your migration office decides.',
+    body: 'You have the years for a C. Your migration office decides.',
   },
   checkEarlyCPermit: {
     title: 'Could you get a C permit now?',

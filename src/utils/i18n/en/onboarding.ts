@@ -34,7 +34,7 @@ export const onboarding = {
     another: 'Another permit',
     anotherTypes: 'L, F, N, S, G, Ci or legitimation card',
     firstBegan: 'Your first {{letter}} began',
-    hint: 'Your card may show only the latest renewal. Enter the day you first got this permit.',
+    hint: 'Your card may show only the latest renewal. Enter the day you first got this permit or, if you moved away, got it again.',
   },
   earlierPermits: {
     title: 'Which permit did you hold before?',

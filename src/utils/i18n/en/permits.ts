@@ -92,6 +92,10 @@ export const permits = {
   lapse: {
     title: 'Your permit may have lapsed',
     body: 'A permit ends when you deregister or stay abroad for too long. Ask your migration office whether yours still holds.',
+    avoidableTitle: 'This trip could end your permit',
+    returnBy: 'Be back by {{date, date}}, or talk to your migration office before then.',
+    returnOrPreserve:
+      'Be back by {{date, date}}, or ask your migration office before then to preserve your C permit.',
     confirm: 'I still hold this permit',
   },
   renewal: {

@@ -115,6 +115,14 @@ export const requirementRules = {
     title: 'The values of the Constitution',
     body: 'They include the rule of law, democracy and fundamental rights, and duties such as school attendance and military or civilian service.',
   },
+  familyIntegration: {
+    title: 'Your family’s integration',
+    body: 'You support the integration of your spouse or registered partner and your minor children.',
+  },
+  security: {
+    title: 'No threat to security',
+    body: 'You are no threat to Switzerland’s internal or external security.',
+  },
   cantonalMinimum: {
     title: 'Each canton sets two to five years',
     body: 'This is part of your ten years, not extra. Passweg doesn’t record your addresses, so mark this yourself.',

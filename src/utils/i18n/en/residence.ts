@@ -114,6 +114,8 @@ export const outlook = {
   interruptedTitle: 'Your residence is interrupted',
   interruptedBody: 'It stopped on {{date, date}}. Your earlier years stay in the total.',
   projectedLine: 'Residence complete {{date, date}}: a projection, if you take no further trips.',
+  returnTodayLine: 'If you came back today, the projection would be {{date, date}}.',
+  cPermitLater: 'You also need a C permit, which you can ask for from {{date, date}}.',
   cPermitMissing: 'Years complete, C permit missing',
   cPermitMissingBody: 'You can file on this route once you hold a C permit.',
   cPermitUnknown: 'Years complete, C permit unknown',

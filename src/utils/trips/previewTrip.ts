@@ -31,7 +31,7 @@ export interface TripPreview {
   warnings: TripWarning[];
 }
 
-function measureFigures(timeline: Timeline, route: NaturalisationRoute): ResidenceFigures {
+export function measureFigures(timeline: Timeline, route: NaturalisationRoute): ResidenceFigures {
   const { segments, today } = timeline;
   const getValue = route === 'ordinary' ? getTotalValue : getUndoubledValue;
   return {

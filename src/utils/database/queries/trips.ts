@@ -1,6 +1,6 @@
 import { eq, notInArray } from 'drizzle-orm';
 import type { Trip } from '../../trips/trip';
-import type { AppDatabase } from '../database';
+import { insertRows, type AppDatabase } from '../database';
 import { tripParticipants, trips } from '../schema/trips';
 
 export function selectTripRows(database: AppDatabase): Trip[] {
@@ -22,6 +22,15 @@ export function upsertTripRows(transaction: AppDatabase, { participantIds, ...ro
     .insert(tripParticipants)
     .values(participantIds.map((personId) => ({ tripId: row.id, personId })))
     .run();
+}
+
+/** Writes two tables in batches, so `transaction` must be an open transaction. */
+export function insertTripRows(transaction: AppDatabase, newTrips: Trip[]): void {
+  const participantRows = newTrips.flatMap(({ id, participantIds }) =>
+    participantIds.map((personId) => ({ tripId: id, personId })),
+  );
+  insertRows(transaction, trips, newTrips);
+  insertRows(transaction, tripParticipants, participantRows);
 }
 
 export function deleteTripRow(database: AppDatabase, tripId: string): void {

@@ -5,6 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useEligibility } from '../people/useCurrentPerson';
+import { TripExportRow, TripImportRow } from '../trips/TripTransferRows';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -17,6 +19,7 @@ export function DataSection() {
   const { t } = useTranslation('translation', { keyPrefix: 'dataExport' });
   const colors = useColors();
   const navigation = useAppNavigation();
+  const { profile } = useEligibility();
   const { isDeleting, confirmDeletion } = useDeleteAllData();
   const [isExportSheetOpen, setIsExportSheetOpen] = useState(false);
   return (
@@ -35,6 +38,8 @@ export function DataSection() {
           leading={<IconTile icon={ArchiveRestore} tone="success" />}
           onPress={() => navigation.navigate('Restore')}
         />
+        <TripImportRow />
+        {profile.trips.length > 0 && <TripExportRow />}
         <ListRow
           title={t('deleteAll.title')}
           subtitle={t('deleteAll.subtitle')}

@@ -3,7 +3,6 @@ import { containsDay } from '../../utils/dates/dayRange';
 import { formatShortDateRange } from '../../utils/dates/formatDate';
 import { toEpochDay } from '../../utils/dates/isoDate';
 import type { Eligibility } from '../../utils/eligibility/assessEligibility';
-import { formatNumber } from '../../utils/i18n/formatNumber';
 import { joinDetails } from '../../utils/i18n/joinDetails';
 import { ABSENCE_LIMIT_DAYS, isInterruption } from '../../utils/residence/absences';
 import type { Tone } from '../../utils/theme/colors';
@@ -17,8 +16,8 @@ import {
 import { formatTripDates, getTripName } from '../../utils/trips/tripText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ListRow } from '../ui/ListRow';
-import { MutedText, Text } from '../ui/Text';
 import { DateTile } from '../ui/Tile';
+import { DayCount } from './DayCount';
 
 const PHASE_TONES: Record<TripPhase, Tone> = {
   past: 'neutral',
@@ -57,12 +56,7 @@ export function TripRow({ trip, eligibility }: { trip: Trip; eligibility: Eligib
           tone={interruptsResidence ? 'accent' : PHASE_TONES[phase]}
         />
       }
-      trailing={
-        <MutedText>
-          <Text preset="secondaryStrong">{formatNumber(dayCount)}</Text>{' '}
-          {t('time.dayUnit', { count: dayCount })}
-        </MutedText>
-      }
+      trailing={<DayCount count={dayCount} />}
       onPress={() => navigation.navigate('TripForm', { tripId: trip.id })}
     />
   );

@@ -1,3 +1,4 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
@@ -8,12 +9,13 @@ import { groupTrips } from '../../utils/trips/groupTrips';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
 import { useEligibility } from '../people/useCurrentPerson';
+import { Button } from '../ui/Button';
 import { RowGroupItem } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Screen, useContentPadding } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
-import { LongestAbsenceCard } from './LongestAbsenceCard';
+import { TripListHeader } from './TripListHeader';
 import { TripRow } from './TripRow';
 
 export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
@@ -34,7 +36,17 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
 
   if (sections.length === 0) {
     return (
-      <Screen header={<PersonScreenHeader title={t('trips.title')} />}>
+      <Screen
+        header={<PersonScreenHeader title={t('trips.title')} />}
+        footer={
+          <Button
+            variant="surface"
+            icon={FileSpreadsheet}
+            label={t('tripTransfer.import.fromSpreadsheet')}
+            onPress={() => navigation.navigate('TripImport')}
+          />
+        }
+      >
         <EmptyState
           icon={Plane}
           title={t('trips.empty.title')}
@@ -60,7 +72,7 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
         contentContainerStyle={contentPadding}
         initialNumToRender={16}
         windowSize={7}
-        ListHeaderComponent={LongestAbsenceCard}
+        ListHeaderComponent={TripListHeader}
         renderSectionHeader={({ section: { heading } }) => (
           <View style={styles.sectionHeader}>
             <SectionHeader

@@ -48,3 +48,11 @@ for (const [state, file] of Object.entries(FILES_BY_STATE)) {
 captureScreen('trip-import-reading', `${TRIPS_URL}&files=slow`, openFile);
 captureScreen('trip-import-no-arrival', '/trips?scenario=skipped', openFile);
 captureScreen('trip-import-failed', `${TRIPS_URL}&database=readOnly`, submitFile);
+captureScreen('trip-import-nothing-pasted', TRIPS_URL, async (page) => {
+  await pressButton(page, 'Import trips');
+  await pressButton(page, 'Continue');
+});
+captureScreen('trip-import-pasted', TRIPS_URL, async (page) => {
+  await pressButton(page, 'Import trips');
+  await page.getByRole('textbox').fill(`${AMBIGUOUS_CELLS}\n`.repeat(20));
+});

@@ -65,6 +65,12 @@ describe('with one person', () => {
     expect(screen.getByText('This file is not UTF-8 text')).toBeOnTheScreen();
   });
 
+  test('a file that cannot be read is reported', async () => {
+    services.filePicker.readFile.mockRejectedValue(new Error('ENOENT'));
+    await openFile();
+    expect(screen.getByText('We couldn’t open this file')).toBeOnTheScreen();
+  });
+
   test('every trip of an export is already saved', async () => {
     await pressButton('Export trips');
     await openFile(services.temporaryFilesByUri.get(services.shareFile.mock.calls[0][0]));

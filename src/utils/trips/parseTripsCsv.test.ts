@@ -113,3 +113,11 @@ test.each([
 test('5,000 rows below a header are read', () => {
   expect(parseTripsCsv(`Start,End\n${`${ROW}\n`.repeat(5000)}`).trips).toHaveLength(5000);
 });
+
+test.each([
+  ['2024-01-05,2024-01-09,Rome,holiday,', 'invalidKind'],
+  ['2024-01-05,,Rome,visit,', 'missingEndDate'],
+])('the edited export row %j gives %s', (row, code) => {
+  const text = `Start,End,Destination,Passweg reason,Passweg still away\n${row}`;
+  expect(parseTripsCsv(text)).toEqual({ trips: [], errors: [{ rowNumber: 2, code }] });
+});

@@ -12,13 +12,17 @@ import { Screen } from '../ui/Screen';
 import { CountingRules } from './CountingRules';
 import { Projections } from './Projections';
 import { ResidenceSumCard } from './ResidenceSumCard';
+import { ShareStatementButton, ShareStatementRow } from './ShareStatementControls';
 import { ThresholdsCard } from './ThresholdsCard';
+import { useShareStatement } from './useShareStatement';
 import { YearChart } from './YearChart';
 
 /** "How we count". */
 export function ResidenceScreen({ navigation, route: { params } }: ScreenProps<'Residence'>) {
   const { t } = useTranslation();
-  const { residence, routeChoice } = useEligibility();
+  const eligibility = useEligibility();
+  const { isSharing, startSharing } = useShareStatement();
+  const { residence, routeChoice } = eligibility;
   const route = params?.route ?? routeChoice.route;
 
   if (!residence) {
@@ -38,8 +42,19 @@ export function ResidenceScreen({ navigation, route: { params } }: ScreenProps<'
   }
 
   const { assumedDays } = residence.counts;
+  const shareProps = {
+    isBusy: isSharing,
+    onPress: () => startSharing({ eligibility, residence, route }),
+  };
   return (
-    <Screen header={<PersonScreenHeader title={t('residence.title')} />}>
+    <Screen
+      header={
+        <PersonScreenHeader
+          title={t('residence.title')}
+          trailing={<ShareStatementButton {...shareProps} />}
+        />
+      }
+    >
       <YearChart years={countDaysByYear(residence.timeline)} />
       <ResidenceSumCard residence={residence} route={route} />
       {assumedDays > 0 && (
@@ -58,6 +73,7 @@ export function ResidenceScreen({ navigation, route: { params } }: ScreenProps<'
       )}
       <ThresholdsCard residence={residence} route={route} />
       <Projections residence={residence} route={route} />
+      <ShareStatementRow {...shareProps} />
       <CountingRules route={route} />
       <Footnote>{t('common.disclaimer')}</Footnote>
     </Screen>

@@ -59,6 +59,8 @@ test('a move away is subtracted', async () => {
   await chooseOption('Yes, I moved away or stayed away');
   await enterDate('First day away', '2014-10-01');
   await enterDate('Last day away', '2020-04-30');
+  await pressButton('Reason: Choose');
+  await chooseOption('Moved away');
   await pressButton('Continue');
   await skipQuestions();
   expect(screen.getByText('3,782')).toBeOnTheScreen();

@@ -1,13 +1,13 @@
 import { t } from '../../utils/i18n/i18n';
 import { joinDetails } from '../../utils/i18n/joinDetails';
-import { PERMIT_TYPES, PERMIT_WEIGHTS, type PermitType } from '../../utils/permits/permit';
+import { describeWeight } from '../../utils/permits/describeWeight';
+import { PERMIT_TYPES, type PermitType } from '../../utils/permits/permit';
 import type { Option } from '../ui/OptionSheet';
 
 export function describePermitWeight(type: PermitType): string {
   if (type === 'C') return t('permits.weights.required');
   if (type === 'other') return t('permits.weights.assumed');
-  if (PERMIT_WEIGHTS[type] === 0) return t('permits.weights.none');
-  return t(PERMIT_WEIGHTS[type] === 1 ? 'permits.weights.full' : 'permits.weights.half');
+  return describeWeight(type);
 }
 
 export function listPermitOptions(): Option<PermitType>[] {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ResidenceAssessment } from '../../utils/eligibility/assessResidence';
 import { listThresholds, type Threshold } from '../../utils/eligibility/listThresholds';
+import { joinDetails } from '../../utils/i18n/joinDetails';
 import type { NaturalisationRoute } from '../../utils/people/person';
 import { getRequirement, ROUTE_CONDITION_KINDS } from '../../utils/requirements/listRequirements';
 import { useEligibility } from '../people/useCurrentPerson';
@@ -23,7 +24,10 @@ function ThresholdBar({
         <Column fill>
           <Text preset="secondaryStrong">{label}</Text>
           <Text preset="caption" color="textMuted">
-            {t('residence.thresholds.figures', { days, requiredDays })}
+            {joinDetails(
+              t('residence.thresholds.figures', { days, requiredDays }),
+              name === 'unbrokenRecent' && t('residence.thresholds.includesTrips'),
+            )}
           </Text>
         </Column>
         {isMet ? (

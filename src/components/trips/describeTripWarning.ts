@@ -21,7 +21,8 @@ function describePermitLapse(
   returnDate: IsoDate | null,
   today: IsoDate,
 ): string {
-  const advice = t(`trips.warnings.permitLapse.${permitType === 'C' ? 'preserveC' : 'askOffice'}`);
+  const canPreserve = permitType === 'C' && (returnDate === null || returnDate >= today);
+  const advice = t(`trips.warnings.permitLapse.${canPreserve ? 'preserveC' : 'askOffice'}`);
   if (!returnDate) return joinSentences(t('trips.warnings.permitLapse.deregistered'), advice);
   return joinSentences(
     t(`trips.warnings.permitLapse.${permitType === 'L' ? 'threeMonths' : 'sixMonths'}`),

@@ -1,17 +1,10 @@
 import * as v from 'valibot';
+import { decodeUtf8 } from '../files/textFiles';
 import { EXPORT_FORMAT, EXPORT_VERSION, exportSchema, type DataExport } from './exportSchema';
 import { RECORD_FAULTS, RestoreError } from './RestoreError';
 
 const ownFormatSchema = v.object({ format: v.literal(EXPORT_FORMAT) });
 const newerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(EXPORT_VERSION)) });
-
-function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new RestoreError('notUtf8');
-  }
-}
 
 function parseJson(text: string): unknown {
   try {
@@ -23,7 +16,9 @@ function parseJson(text: string): unknown {
 
 /** Throws a `RestoreError` for the first fault in `bytes`. */
 export function parseExport(bytes: Uint8Array): DataExport {
-  const json = parseJson(decodeUtf8(bytes));
+  const text = decodeUtf8(bytes);
+  if (text === null) throw new RestoreError('notUtf8');
+  const json = parseJson(text);
   if (!v.is(ownFormatSchema, json)) throw new RestoreError('foreignFormat');
   if (v.is(newerVersionSchema, json)) throw new RestoreError('newerVersion');
 

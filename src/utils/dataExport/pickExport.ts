@@ -1,12 +1,10 @@
 import { FileError } from '../files/FileError';
 import { readPickedFile } from '../files/plaintextFiles';
+import { ANY_MIME_TYPE } from '../files/textFiles';
 import type { Services } from '../services/services';
 import { MAX_EXPORT_BYTES, type DataExport } from './exportSchema';
 import { parseExport } from './parseExport';
 import { RestoreError } from './RestoreError';
-
-// Mail and cloud apps may label JSON as text or binary, which a narrower filter would disable.
-const ANY_MIME_TYPE = '*/*';
 
 export type PickedExport =
   { status: 'valid'; dataExport: DataExport } | { status: 'refused'; error: RestoreError };

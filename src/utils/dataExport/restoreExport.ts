@@ -1,4 +1,5 @@
 import { insertRows, type AppDatabase } from '../database/database';
+import { insertTripRows } from '../database/queries/trips';
 import { alertSettings } from '../database/schema/alertSettings';
 import { documents, missingFiles } from '../database/schema/documents';
 import { letters } from '../database/schema/letters';
@@ -7,7 +8,7 @@ import { dismissedSteps, people } from '../database/schema/people';
 import { permits } from '../database/schema/permits';
 import { answers, dailyQuestions, questionProgress } from '../database/schema/practice';
 import { requirementMarks } from '../database/schema/requirementMarks';
-import { tripParticipants, trips } from '../database/schema/trips';
+import { trips } from '../database/schema/trips';
 import { deleteUnreferencedFiles } from '../store/fileActions';
 import { loadRecords } from '../store/records';
 import type { Runtime } from '../store/runtime';
@@ -16,10 +17,6 @@ import type { DataExport, ExportRecords } from './exportSchema';
 import { mergeFileRecords } from './mergeFileRecords';
 
 function replaceRows(transaction: AppDatabase, records: ExportRecords): void {
-  const participants = records.trips.flatMap(({ id: tripId, participantIds }) =>
-    participantIds.map((personId) => ({ tripId, personId })),
-  );
-
   // Cascades to every table that has a `person_id`.
   transaction.delete(people).run();
   transaction.delete(trips).run();
@@ -27,8 +24,7 @@ function replaceRows(transaction: AppDatabase, records: ExportRecords): void {
 
   insertRows(transaction, people, records.people);
   insertRows(transaction, permits, records.permits);
-  insertRows(transaction, trips, records.trips);
-  insertRows(transaction, tripParticipants, participants);
+  insertTripRows(transaction, records.trips);
   insertRows(transaction, letters, records.letters);
   insertRows(transaction, requirementMarks, records.requirementMarks);
   insertRows(transaction, dismissedSteps, records.dismissedSteps);

@@ -2,7 +2,7 @@ import { formatNumber } from '../i18n/formatNumber';
 import { t } from '../i18n/i18n';
 import { LAW_ARTICLES, type LawArticle } from '../law/lawArticles';
 import type { NaturalisationRoute } from '../people/person';
-import { PERMIT_WEIGHTS } from '../permits/permit';
+import { describeWeight } from '../permits/describeWeight';
 import { listSumTerms, type SumTerm } from '../residence/residenceSum';
 import type { ResidenceAssessment } from './assessResidence';
 
@@ -39,9 +39,7 @@ function describeTerm(term: SumTerm, residence: ResidenceAssessment): SumLine {
         title: t('residence.sum.permitWeight', {
           permit: t(`permits.types.${term.permitType}.withArticle`),
         }),
-        detail: t(
-          PERMIT_WEIGHTS[term.permitType] === 0 ? 'permits.weights.none' : 'permits.weights.half',
-        ),
+        detail: describeWeight(term.permitType),
         value,
         article: LAW_ARTICLES.countedTime,
       };

@@ -1,7 +1,8 @@
 import { formatDate } from '../dates/formatDate';
 import { compareDates, type IsoDate } from '../dates/isoDate';
 import { t } from '../i18n/i18n';
-import { PERMIT_WEIGHTS, type Permit, type PermitType } from '../permits/permit';
+import { describeWeight } from '../permits/describeWeight';
+import type { Permit } from '../permits/permit';
 import type { PermitGap } from '../permits/permitGaps';
 import { markup, type Markup } from './markup';
 import type { StatementInput } from './statementInput';
@@ -14,19 +15,13 @@ interface PermitRow {
   isAssumed: boolean;
 }
 
-function describeWeight(type: PermitType): string {
-  if (type === 'other') return t('statement.permits.assumedWeight');
-  if (PERMIT_WEIGHTS[type] === 1) return t('permits.weights.full');
-  return t(PERMIT_WEIGHTS[type] === 0 ? 'permits.weights.none' : 'permits.weights.half');
-}
-
 function describePermit({ type, startDate, endDate }: Permit): PermitRow {
   const endText = endDate ? formatDate(endDate) : t('statement.permits.noEndDate');
   return {
     name: t(`permits.types.${type}.name`),
     startDate,
     endText: type === 'C' ? t('statement.permits.noTimeLimit') : endText,
-    weightText: describeWeight(type),
+    weightText: type === 'other' ? t('statement.permits.assumedWeight') : describeWeight(type),
     isAssumed: type === 'other',
   };
 }

@@ -14,7 +14,10 @@ export function createTripFactsSchema(today: IsoDate) {
       startDate: dateSchema,
       endDate: v.nullable(dateSchema),
       isStillAway: v.boolean(),
-      kind: v.picklist(TRIP_KINDS),
+      kind: v.pipe(
+        v.nullable(v.picklist(TRIP_KINDS)),
+        v.picklist(TRIP_KINDS, t('validation.reasonRequired')),
+      ),
     }),
     v.forward(
       v.check(

@@ -27,7 +27,7 @@ export function LongAbsencesQuestion({ draft, onAnswer }: DraftQuestionProps) {
       startDate: null,
       endDate: null,
       isStillAway: false,
-      kind: 'deregistered',
+      kind: null,
     });
   }
 

@@ -44,6 +44,7 @@ export const residence = {
     cPermit: 'C permit',
     marriage: 'Three years of marriage',
     figures: '{{days, number}} of {{requiredDays, number}} days',
+    includesTrips: 'short trips included',
     missing_one: '1 day to go',
     missing_other: '{{count, number}} days to go',
   },

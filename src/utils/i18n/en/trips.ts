@@ -73,8 +73,8 @@ export const trips = {
     },
     permitLapse: {
       title: 'Your permit could lapse',
-      sixMonths: 'A permit ends after six months abroad, even for work or study.',
-      threeMonths: 'An L permit ends after three months abroad.',
+      sixMonths: 'As a rule, a permit ends after six months abroad, even for work or study.',
+      threeMonths: 'As a rule, an L permit ends after three months abroad.',
       deregistered: 'A permit ends when you deregister.',
       returnBy: 'Be back by {{date, date}} to keep it.',
       preserveC:

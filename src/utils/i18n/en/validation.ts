@@ -16,6 +16,7 @@ export const validation = {
   replyBeforeLetter: 'The deadline can’t be before the letter arrived.',
   tripEndRequired: 'Choose your last day away.',
   tripEndBeforeStart: 'The last day can’t be before the first day.',
+  reasonRequired: 'Choose a reason.',
   participantRequired: 'Choose at least one person.',
   permitTypeRequired: 'Choose a permit.',
   permitStartRequired: 'Choose the day this permit began.',

@@ -1,19 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { BackHandler, Linking, Share } from 'react-native';
-import { DRIZZLE_OPTIONS } from '../../database/database';
 import type { Services } from '../services';
+import { createDatabaseOpener } from './createDatabaseOpener';
 import { createDeviceAlertServices } from './createDeviceAlertServices';
 import { createDeviceFileServices } from './createDeviceFileServices';
 import { createDeviceNewsServices } from './createDeviceNewsServices';
 import { createDevicePrintServices } from './createDevicePrintServices';
 import { createDeviceWidgetServices } from './createDeviceWidgetServices';
 
-const DATABASE_NAME = 'passweg.db';
 const HAPTIC_TYPES = {
   success: NotificationFeedbackType.Success,
   error: NotificationFeedbackType.Error,
@@ -34,7 +31,7 @@ export function createDeviceServices(): Services {
     ...createDeviceWidgetServices(),
     ...createDeviceAlertServices(),
     ...createDevicePrintServices(),
-    openDatabase: async () => drizzle(await openDatabaseAsync(DATABASE_NAME), DRIZZLE_OPTIONS),
+    openDatabase: createDatabaseOpener(),
     preferences: AsyncStorage,
     getNow: () => new Date(),
     createId: randomUUID,

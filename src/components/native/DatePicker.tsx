@@ -1,5 +1,5 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState } from 'react';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EARLIEST_DATE } from '../../utils/dates/dateSchemas';
@@ -7,6 +7,7 @@ import { toLocalDate, toLocalNoon } from '../../utils/dates/localDate';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import type { DatePickerProps } from './nativeComponents';
+import { useAndroidPickerDialog } from './useAndroidPickerDialog';
 
 /** Wheels in a sheet, so that any year is one flick away. */
 export function IosDatePicker({ title, initialDate, onSelect, onCancel }: DatePickerProps) {
@@ -30,18 +31,13 @@ export function IosDatePicker({ title, initialDate, onSelect, onCancel }: DatePi
 
 /** The system calendar dialog, whose header opens the list of years. */
 export function AndroidDatePicker({ initialDate, onSelect, onCancel }: DatePickerProps) {
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({
-      mode: 'date',
-      value: toLocalNoon(initialDate),
-      minimumDate: toLocalNoon(EARLIEST_DATE),
-      onValueChange: (_event, date) => onSelect(toLocalDate(date)),
-      onDismiss: onCancel,
-    }),
-  );
-  useEffect(() => {
-    openDialog();
-  }, []);
+  useAndroidPickerDialog({
+    mode: 'date',
+    value: toLocalNoon(initialDate),
+    minimumDate: toLocalNoon(EARLIEST_DATE),
+    onValueChange: (_event, date) => onSelect(toLocalDate(date)),
+    onDismiss: onCancel,
+  });
   return null;
 }
 

@@ -1,13 +1,22 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState } from 'react';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { toClockTime, toLocalInstant, type ClockTime } from '../../utils/dates/clockTime';
+import type { ClockTime } from '../../utils/dates/clockTime';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { useAndroidPickerDialog } from './useAndroidPickerDialog';
 
-// The native pickers need a date. Today's could be one on which DST skips an hour.
-const REFERENCE_DATE = '2025-01-15';
+// Not local time: after a change of time zone, Hermes keeps the old offset and the picker does not.
+const PICKER_TIME_ZONE = 'UTC';
+
+function toPickerValue(time: ClockTime): Date {
+  return new Date(`2025-01-15T${time}:00Z`);
+}
+
+function fromPickerValue(value: Date): ClockTime {
+  return value.toISOString().slice(11, 16);
+}
 
 /** The picker is open for as long as it is mounted. */
 export interface TimePickerProps {
@@ -19,35 +28,32 @@ export interface TimePickerProps {
 
 function IosTimePicker({ title, initialTime, onSelect, onCancel }: TimePickerProps) {
   const { t } = useTranslation();
-  const [value, setValue] = useState(() => toLocalInstant(REFERENCE_DATE, initialTime));
+  const [value, setValue] = useState(() => toPickerValue(initialTime));
   return (
     <Sheet title={title} onClose={onCancel} hasDraggableContent>
       <DateTimePicker
         mode="time"
         display="spinner"
         locale="en-GB"
+        timeZoneName={PICKER_TIME_ZONE}
         value={value}
         onValueChange={(_event, instant) => setValue(instant)}
         style={styles.wheels}
       />
-      <Button label={t('common.done')} onPress={() => onSelect(toClockTime(value))} />
+      <Button label={t('common.done')} onPress={() => onSelect(fromPickerValue(value))} />
     </Sheet>
   );
 }
 
 function AndroidTimePicker({ initialTime, onSelect, onCancel }: TimePickerProps) {
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({
-      mode: 'time',
-      is24Hour: true,
-      value: toLocalInstant(REFERENCE_DATE, initialTime),
-      onValueChange: (_event, instant) => onSelect(toClockTime(instant)),
-      onDismiss: onCancel,
-    }),
-  );
-  useEffect(() => {
-    openDialog();
-  }, []);
+  useAndroidPickerDialog({
+    mode: 'time',
+    is24Hour: true,
+    timeZoneName: PICKER_TIME_ZONE,
+    value: toPickerValue(initialTime),
+    onValueChange: (_event, instant) => onSelect(fromPickerValue(instant)),
+    onDismiss: onCancel,
+  });
   return null;
 }
 

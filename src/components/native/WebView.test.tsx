@@ -44,3 +44,8 @@ test('the view is incognito', () => {
   renderWebView();
   expect(screen.root).toHaveProp('incognito', true);
 });
+
+test('on iOS, a page is denied the camera and the microphone', () => {
+  renderWebView();
+  expect(screen.root).toHaveProp('mediaCapturePermissionGrantType', 'deny');
+});

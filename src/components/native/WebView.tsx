@@ -37,6 +37,7 @@ export function WebView({ initialUrl, onProgress, onUrlChange, onError }: WebVie
         incognito
         allowsBackForwardNavigationGestures
         allowsInlineMediaPlayback
+        mediaCapturePermissionGrantType="deny"
         // The library passes a URL outside `originWhitelist` to `Linking.openURL` unchecked.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={isAllowedRequest}

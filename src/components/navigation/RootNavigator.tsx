@@ -49,6 +49,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // Not `presentation: 'modal'`: on iOS, sheets and toasts would open behind a native modal.
 const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+// From iOS 26 on, a swipe anywhere goes back, which competes with content that pans sideways.
+const PANNABLE_CONTENT_OPTIONS = { fullScreenGestureEnabled: false };
+// In the web view, the edge swipe goes to the previous page.
+const BROWSER_OPTIONS = { gestureEnabled: false };
 
 export function RootNavigator() {
   const { background, surface, text, border, accent } = useColors();
@@ -63,11 +67,17 @@ export function RootNavigator() {
     [background, surface, text, border, accent],
   );
 
+  // Every link leads to a person's screen, and opening one would discard the onboarding answers.
+  function canOpenLink() {
+    const currentRoute = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+    return hasPerson && currentRoute?.name !== 'Onboarding';
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={linking}
+      linking={{ ...linking, filter: canOpenLink }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
@@ -83,7 +93,11 @@ export function RootNavigator() {
             <Stack.Screen name="EarlyCPermit" component={EarlyCPermitScreen} />
             <Stack.Screen name="Requirement" component={RequirementScreen} />
             <Stack.Screen name="Filing" component={FilingScreen} />
-            <Stack.Screen name="Document" component={DocumentScreen} />
+            <Stack.Screen
+              name="Document"
+              component={DocumentScreen}
+              options={PANNABLE_CONTENT_OPTIONS}
+            />
             <Stack.Screen name="Passport" component={PassportScreen} />
             <Stack.Screen name="Chapter" component={ChapterScreen} />
             <Stack.Screen name="Mistakes" component={MistakesScreen} />
@@ -104,7 +118,7 @@ export function RootNavigator() {
               <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
               <Stack.Screen name="PassportForm" component={PassportFormScreen} />
               <Stack.Screen name="PracticeSession" component={PracticeSessionScreen} />
-              <Stack.Screen name="Browser" component={BrowserScreen} />
+              <Stack.Screen name="Browser" component={BrowserScreen} options={BROWSER_OPTIONS} />
               <Stack.Screen name="TripImport" component={TripImportScreen} />
             </Stack.Group>
           </>

@@ -1,13 +1,23 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useCallback, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useRequiredContext } from '../runtime/useRequiredContext';
 import { ConfirmSheet, type Confirmation } from './ConfirmSheet';
 import { Column } from './Layout';
 import { RegisterSheetContext } from './Sheet';
 import { Toast, type ToastMessage } from './Toast';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const ShowToastContext = createContext<((toast: ToastMessage) => void) | null>(null);
-const RequestConfirmationContext = createContext<((confirmation: Confirmation) => void) | null>(
+const SetConfirmationContext = createContext<Dispatch<SetStateAction<Confirmation | null>> | null>(
   null,
 );
 
@@ -24,7 +34,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 
   return (
     <ShowToastContext value={setToast}>
-      <RequestConfirmationContext value={setConfirmation}>
+      <SetConfirmationContext value={setConfirmation}>
         <RegisterSheetContext value={registerSheet}>
           <PortalProvider>
             <Column fill collapsable={false} aria-hidden={openSheetCount > 0}>
@@ -35,7 +45,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
             )}
           </PortalProvider>
         </RegisterSheetContext>
-      </RequestConfirmationContext>
+      </SetConfirmationContext>
       {toast && <Toast toast={toast} onClose={() => setToast(null)} />}
     </ShowToastContext>
   );
@@ -45,6 +55,19 @@ export function useShowToast() {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
+/** The confirmation closes unanswered when the caller unmounts or its screen loses focus. */
 export function useRequestConfirmation() {
-  return useRequiredContext(RequestConfirmationContext, 'RequestConfirmationContext');
+  const setConfirmation = useRequiredContext(SetConfirmationContext, 'SetConfirmationContext');
+  const isScreenFocused = useIsScreenFocused();
+  const requestedRef = useRef<Confirmation | null>(null);
+
+  useEffect(() => {
+    if (!isScreenFocused) return undefined;
+    return () => setConfirmation((current) => (current === requestedRef.current ? null : current));
+  }, [isScreenFocused, setConfirmation]);
+
+  return function requestConfirmation(confirmation: Confirmation) {
+    requestedRef.current = confirmation;
+    setConfirmation(confirmation);
+  };
 }

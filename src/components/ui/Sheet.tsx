@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -17,6 +17,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { createThemedStyles } from './useColors';
 import { useHardwareBack } from './useHardwareBack';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const EXIT_ANIMATION = FadeOut.duration(150);
 
@@ -45,18 +46,26 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. `children` render above the navigator, outside its context. */
+/**
+ * Open for as long as it is mounted, and calls `onClose` when its screen loses focus. `children`
+ * render above the navigator, outside its context.
+ */
 export function Sheet({ title, onClose, hasDraggableContent, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const registerSheet = use(RegisterSheetContext);
+  const isScreenFocused = useIsScreenFocused();
+  const handleBlur = useEffectEvent(onClose);
 
   useHardwareBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     return registerSheet?.();
   }, [registerSheet]);
+  useEffect(() => {
+    if (!isScreenFocused) handleBlur();
+  }, [isScreenFocused]);
 
   return (
     <Portal>

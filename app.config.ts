@@ -1,6 +1,8 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { blockedAndroidPermissions } from './plugins/blockedAndroidPermissions';
+import { privacyManifest } from './plugins/privacyManifest';
 import { androidWidgetOptions, iosWidgetResources } from './plugins/widgetPluginOptions';
 import { darkColors, lightColors } from './src/utils/theme/colors';
 import { APP_GROUP_ID } from './src/utils/widgets/widgetIdentifiers';
@@ -22,9 +24,13 @@ const config: ExpoConfig = {
     // Signs the app and its widget extension.
     appleTeamId: process.env.APPLE_TEAM_ID,
     entitlements: { 'com.apple.security.application-groups': [APP_GROUP_ID] },
+    privacyManifests: privacyManifest,
   },
   android: {
     package: APPLICATION_ID,
+    blockedPermissions: blockedAndroidPermissions,
+    // Sheets, onboarding and the web view handle the back button in JavaScript.
+    predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
@@ -47,6 +53,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    './plugins/withLegacyCameraStorage',
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/images/splash-icon.png', color: BRAND_RED }],
     'expo-background-task',

@@ -1,2 +1,2 @@
-// These tests read the projects that `npm run prebuild` generates.
+// These tests read the output of `npm run bundle` and `npm run prebuild`.
 module.exports = { roots: ['<rootDir>/test/nativeBuild'] };

@@ -8,7 +8,7 @@ import type { Destination, RootStackParamList } from '../navigation/routes';
 import { useOpenDestination } from '../navigation/useAppNavigation';
 import { useRuntime } from '../runtime/useRuntime';
 import { useConfirmDiscard } from '../ui/form/useFormExit';
-import { useShowToast } from '../ui/OverlayProvider';
+import { useCancelConfirmation, useShowToast } from '../ui/OverlayProvider';
 import { findAlertDestination } from './findAlertDestination';
 
 interface PendingTap {
@@ -30,6 +30,7 @@ export function AlertTapHandler({ navigation }: AlertTapHandlerProps) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const showToast = useShowToast();
+  const cancelConfirmation = useCancelConfirmation();
   const confirmDiscard = useConfirmDiscard();
   const openDestination = useOpenDestination();
   const pendingTapRef = useRef<PendingTap | null>(null);
@@ -41,6 +42,7 @@ export function AlertTapHandler({ navigation }: AlertTapHandlerProps) {
   }
 
   const handleTap = useEffectEvent((target: AlertTarget) => {
+    cancelConfirmation();
     // The tap can arrive before the event that reports the return to the app.
     refreshToday(runtime);
     const destination = findAlertDestination(runtime.store.getState(), target);

@@ -98,7 +98,7 @@ describe('a deep link', () => {
 });
 
 // An open sheet hides the web page from screen readers, and so from the queries.
-describe('a screen that loses focus', () => {
+describe('a screen that a news alert covers', () => {
   test('closes its sheet', async () => {
     const { services } = await renderApp({ scenario });
     await openTab('You');

@@ -41,9 +41,9 @@ import { TripImportScreen } from '../trips/TripImportScreen';
 import { TripsScreen } from '../trips/TripsScreen';
 import { useColors } from '../ui/useColors';
 import { WidgetsScreen } from '../widgets/WidgetsScreen';
-import { linking } from './linking';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useLinkingOptions } from './useLinkingOptions';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -58,6 +58,7 @@ export function RootNavigator() {
   const { background, surface, text, border, accent } = useColors();
   const hasPerson = useAppStore((state) => state.people.length > 0);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const linkingOptions = useLinkingOptions(navigationRef, hasPerson);
   const [isReady, setIsReady] = useState(false);
   const theme = useMemo(
     () => ({
@@ -67,17 +68,11 @@ export function RootNavigator() {
     [background, surface, text, border, accent],
   );
 
-  // Every link leads to a person's screen, and opening one would discard the onboarding answers.
-  function canOpenLink() {
-    const currentRoute = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
-    return hasPerson && currentRoute?.name !== 'Onboarding';
-  }
-
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={{ ...linking, filter: canOpenLink }}
+      linking={linkingOptions}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >

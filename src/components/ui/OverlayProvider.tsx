@@ -1,23 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
-import {
-  createContext,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { useRequiredContext } from '../runtime/useRequiredContext';
 import { ConfirmSheet, type Confirmation } from './ConfirmSheet';
 import { Column } from './Layout';
 import { RegisterSheetContext } from './Sheet';
 import { Toast, type ToastMessage } from './Toast';
-import { useIsScreenFocused } from './useIsScreenFocused';
 
 const ShowToastContext = createContext<((toast: ToastMessage) => void) | null>(null);
-const SetConfirmationContext = createContext<Dispatch<SetStateAction<Confirmation | null>> | null>(
+const SetConfirmationContext = createContext<((confirmation: Confirmation | null) => void) | null>(
   null,
 );
 
@@ -55,19 +45,12 @@ export function useShowToast() {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
-/** The confirmation closes unanswered when the caller unmounts or its screen loses focus. */
-export function useRequestConfirmation() {
+export function useRequestConfirmation(): (confirmation: Confirmation) => void {
+  return useRequiredContext(SetConfirmationContext, 'SetConfirmationContext');
+}
+
+/** Returns a function that closes the open confirmation, if any, without confirming it. */
+export function useCancelConfirmation() {
   const setConfirmation = useRequiredContext(SetConfirmationContext, 'SetConfirmationContext');
-  const isScreenFocused = useIsScreenFocused();
-  const requestedRef = useRef<Confirmation | null>(null);
-
-  useEffect(() => {
-    if (!isScreenFocused) return undefined;
-    return () => setConfirmation((current) => (current === requestedRef.current ? null : current));
-  }, [isScreenFocused, setConfirmation]);
-
-  return function requestConfirmation(confirmation: Confirmation) {
-    requestedRef.current = confirmation;
-    setConfirmation(confirmation);
-  };
+  return () => setConfirmation(null);
 }

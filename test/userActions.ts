@@ -17,7 +17,8 @@ export async function chooseOption(name) {
 }
 
 export async function openTab(name) {
-  await pressByRole('tab', name);
+  await userEvent.press(screen.getByLabelText(name));
+  await advanceTime(0);
 }
 
 export async function setSwitch(name, value) {

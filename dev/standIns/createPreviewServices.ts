@@ -42,6 +42,7 @@ export function createPreviewServices(): Services {
     getNow: createClock(),
     createId: () => crypto.randomUUID(),
     openExternalUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+    isCameraExposedToWebView: async () => false,
     shareText: (message) => navigator.clipboard.writeText(message),
     playHapticFeedback: async () => {},
     addBackButtonListener: createBackButton(),

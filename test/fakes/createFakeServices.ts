@@ -37,6 +37,7 @@ export async function createFakeServices({ today = TODAY, databaseBytes = undefi
     getNow: () => new Date((timestamp += 1)),
     createId: () => `id-${(idCount += 1)}`,
     openExternalUrl: jest.fn(async () => {}),
+    isCameraExposedToWebView: jest.fn(async () => false),
     shareText: jest.fn(async () => {}),
     playHapticFeedback: jest.fn(async () => {}),
     addBackButtonListener(listener) {

@@ -74,3 +74,13 @@ test('an http link is refused', async () => {
   expect(screen.getByText('This link isn’t secure')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Web page')).toBeNull();
 });
+
+test('a link opens outside the app where a page could take the camera unasked', async () => {
+  const { services } = await renderApp({ scenario: residenceScenarios.counting });
+  services.isCameraExposedToWebView.mockResolvedValue(true);
+  await pressButton('How we count');
+  await pressByRole('link', 'Ten years and a C permit');
+  expect(services.openExternalUrl).toHaveBeenCalledWith(
+    'https://www.fedlex.admin.ch/eli/cc/2016/404/en#art_9',
+  );
+});

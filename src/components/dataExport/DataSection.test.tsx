@@ -63,7 +63,7 @@ describe('delete all', () => {
     await pressButton('Delete everything');
     await pressButton('Find out in two minutes');
     await skipQuestions();
-    expect(screen.getByRole('tab', { name: 'Dashboard', selected: true })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Dashboard')).toBeSelected();
   });
 
   test('a database failure says that the records are still there', async () => {

@@ -76,7 +76,7 @@ describe('from You', () => {
     await pressButton('Restore these records');
     await pressButton('Replace and restore');
     await pressButton('Got it');
-    expect(screen.getByRole('tab', { name: 'Dashboard', selected: true })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Dashboard')).toBeSelected();
     expect(screen.getByText('Zoë')).toBeOnTheScreen();
   });
 

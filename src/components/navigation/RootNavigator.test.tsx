@@ -33,7 +33,7 @@ describe('a deep link', () => {
   test('opens its tab', async () => {
     await renderApp({ scenario });
     await openLink('passweg://practice');
-    expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+    expect(screen.getByLabelText('Practice')).toBeSelected();
   });
 
   test('that starts the app has the dashboard below its screen', async () => {

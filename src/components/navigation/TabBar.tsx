@@ -6,7 +6,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { fontFamilies } from '../../utils/theme/fonts';
 import { spacing } from '../../utils/theme/metrics';
 import { Icon } from '../ui/Icon';
@@ -23,6 +23,9 @@ const TABS: { name: keyof TabParamList; icon: LucideIcon }[] = [
   { name: 'Settings', icon: CircleUserRound },
 ];
 
+// VoiceOver has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -34,7 +37,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
+            aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(`tabs.${name}`)}

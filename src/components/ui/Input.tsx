@@ -34,5 +34,10 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 88, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 88,
+    maxHeight: 220,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 }));

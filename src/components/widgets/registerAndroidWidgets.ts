@@ -4,7 +4,7 @@ import {
   type WidgetInfo,
   type WidgetTaskHandlerProps,
 } from 'react-native-android-widget';
-import { toLocalDate } from '../../utils/dates/localDate';
+import { getToday } from '../../utils/dates/localDate';
 import type { Services } from '../../utils/services/services';
 import { getWidgetContent } from '../../utils/widgets/widgetContent';
 import {
@@ -16,7 +16,7 @@ import { renderAndroidWidget } from './android/AndroidWidget';
 
 /** An unreadable snapshot gives the request to open the app, so that no earlier figure remains. */
 async function renderSavedWidget(services: Services, kind: WidgetKind, info: WidgetInfo) {
-  const today = toLocalDate(services.getNow());
+  const today = getToday(services.getNow());
   try {
     const snapshot = await services.loadWidgetSnapshot();
     return renderAndroidWidget(getWidgetContent(snapshot, kind, today), info);

@@ -1,5 +1,5 @@
 import { addDays } from './isoDate';
-import { getMillisecondsUntilMidnight, toLocalDate, toLocalNoon } from './localDate';
+import { getMillisecondsUntilMidnight, getToday, toLocalDate, toLocalNoon } from './localDate';
 
 test.each([
   ['first', new Date(2027, 0, 9, 0, 0, 0)],
@@ -19,4 +19,8 @@ test('the earliest allowed date survives the conversion to and from the date pic
 
 test('midnight is measured in local time', () => {
   expect(getMillisecondsUntilMidnight(new Date(2026, 11, 31, 23, 59))).toBe(60_000);
+});
+
+test.each([0, 23])('today at hour %i is the local date', (hour) => {
+  expect(getToday(new Date(2026, 11, 31, hour, 30))).toBe('2026-12-31');
 });

@@ -12,6 +12,13 @@ export function toLocalDate(instant: Date): IsoDate {
   ).toString();
 }
 
+/** The date of `now`, through Intl: on Hermes, `Date` can keep the time zone of the app's start. */
+export function getToday(now: Date): IsoDate {
+  const getPart = (name: 'year' | 'month' | 'day') =>
+    Number(new Intl.DateTimeFormat('en-US', { [name]: 'numeric' }).format(now));
+  return new CalendarDate(getPart('year'), getPart('month'), getPart('day')).toString();
+}
+
 /** The date picker's value for `date`. Noon exists on every day; midnight may be skipped by DST. */
 export function toLocalNoon(date: IsoDate): Date {
   const { year, month, day } = parseDate(date);

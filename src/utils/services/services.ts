@@ -20,6 +20,8 @@ export interface Services
   getNow: () => Date;
   createId: () => string;
   openExternalUrl: (url: string) => Promise<void>;
+  /** If true, links open in the phone's browser, which asks before a page gets the camera. */
+  isCameraExposedToWebView: () => Promise<boolean>;
   shareText: (message: string) => Promise<void>;
   playHapticFeedback: (kind: 'success' | 'error') => Promise<void>;
   /** Takes over Android's back button, and returns the function that releases it. */

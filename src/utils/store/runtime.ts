@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { migrateDatabase, type AppDatabase } from '../database/database';
 import { selectMissingFileRows } from '../database/queries/missingFiles';
 import type { IsoDate } from '../dates/isoDate';
-import { toLocalDate } from '../dates/localDate';
+import { getToday } from '../dates/localDate';
 import type { MissingFile } from '../documents/missingFile';
 import type { Services } from '../services/services';
 import { INITIAL_ALERT_STATUS, type AlertStatus } from './alertStatus';
@@ -34,12 +34,12 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     ...viewPreferences,
     alertStatus: INITIAL_ALERT_STATUS,
     missingFiles: selectMissingFileRows(database),
-    today: toLocalDate(services.getNow()),
+    today: getToday(services.getNow()),
   }));
   return { services, database, store };
 }
 
 export function refreshToday({ services, store }: Runtime): void {
-  const today = toLocalDate(services.getNow());
+  const today = getToday(services.getNow());
   if (today !== store.getState().today) store.setState({ today });
 }

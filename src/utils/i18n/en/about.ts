@@ -93,7 +93,7 @@ export const about = {
       },
       pages: {
         title: 'Pages you open',
-        body: 'A story, a law or an official page sees your visit as in any browser, with your IP address. It may use its own cookies, adverts and trackers. The browser in Passweg starts without cookies each time. On Android, other data that a page saves can stay on this phone.',
+        body: 'A story, a law or an official page sees your visit as in any browser, with your IP address. It may use its own cookies, adverts and trackers. The browser in Passweg starts without cookies each time. On Android, other data that a page saves can stay on this phone, and pages open in your own browser once you have allowed the camera.',
       },
     },
   },

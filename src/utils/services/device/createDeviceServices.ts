@@ -10,6 +10,7 @@ import { createDeviceFileServices } from './createDeviceFileServices';
 import { createDeviceNewsServices } from './createDeviceNewsServices';
 import { createDevicePrintServices } from './createDevicePrintServices';
 import { createDeviceWidgetServices } from './createDeviceWidgetServices';
+import { isCameraExposedToWebView } from './isCameraExposedToWebView';
 
 const HAPTIC_TYPES = {
   success: NotificationFeedbackType.Success,
@@ -36,6 +37,7 @@ export function createDeviceServices(): Services {
     getNow: () => new Date(),
     createId: randomUUID,
     openExternalUrl: (url) => Linking.openURL(url),
+    isCameraExposedToWebView,
     shareText: async (message) => void (await Share.share({ message })),
     playHapticFeedback: (kind) => notificationAsync(HAPTIC_TYPES[kind]),
     addBackButtonListener,

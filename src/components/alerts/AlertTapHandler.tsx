@@ -7,7 +7,7 @@ import { updateViewPreferences } from '../../utils/store/viewPreferences';
 import type { Destination, RootStackParamList } from '../navigation/routes';
 import { useOpenDestination } from '../navigation/useAppNavigation';
 import { useRuntime } from '../runtime/useRuntime';
-import { useConfirmDiscard } from '../ui/form/useFormExit';
+import { useConfirmDiscard } from '../ui/form/useDiscardGuard';
 import { useCancelConfirmation, useShowToast } from '../ui/OverlayProvider';
 import { findAlertDestination } from './findAlertDestination';
 

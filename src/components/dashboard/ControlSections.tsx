@@ -6,7 +6,7 @@ import type { Requirement } from '../../utils/requirements/listRequirements';
 import { isMarkedKind } from '../../utils/requirements/requirement';
 import { RequirementRow } from '../eligibility/RequirementRow';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

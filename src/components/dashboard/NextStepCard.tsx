@@ -1,12 +1,12 @@
+import { describeNextStep } from '../../utils/eligibility/describeNextStep';
 import { findNextStep } from '../../utils/eligibility/findNextStep';
 import { dismissNextStep } from '../../utils/store/personActions';
 import { selectRemainingDailyCount } from '../../utils/store/practiceSelectors';
 import { getStepDestination } from '../navigation/getStepDestination';
 import { useOpenDestination } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useRunAction } from '../runtime/useRunAction';
 import { useAppStore } from '../runtime/useRuntime';
-import { describeNextStep } from './describeNextStep';
 import { Signpost } from './Signpost';
 
 export function NextStepCard() {

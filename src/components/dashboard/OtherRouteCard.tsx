@@ -1,7 +1,7 @@
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';

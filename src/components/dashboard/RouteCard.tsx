@@ -8,7 +8,7 @@ import { getCompletedFraction } from '../../utils/eligibility/listThresholds';
 import { formatNumber } from '../../utils/i18n/formatNumber';
 import { spacing } from '../../utils/theme/metrics';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Divider } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { HeroCard } from '../ui/HeroCard';

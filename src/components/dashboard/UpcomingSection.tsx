@@ -11,7 +11,7 @@ import {
 } from '../../utils/upcomingEvents/listUpcomingEvents';
 import { getEventDestination } from '../navigation/getEventDestination';
 import { useOpenDestination } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useToday } from '../runtime/useRuntime';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { createExportFile } from '../../utils/dataExport/createExportFile';
 import { shareFileContent } from '../../utils/files/plaintextFiles';
 import { useRunAction } from '../runtime/useRunAction';
-import { StatementRow } from '../settings/StatementRow';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
+import { ParagraphRow } from '../ui/ParagraphRow';
 import { Sheet } from '../ui/Sheet';
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
@@ -31,13 +31,13 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title={t('title')} onClose={onClose}>
       <RowGroup>
-        <StatementRow
+        <ParagraphRow
           icon={Check}
           tone="success"
           title={t('included.title')}
           body={t('included.body')}
         />
-        <StatementRow
+        <ParagraphRow
           icon={ImageOff}
           tone="warning"
           title={t('excluded.title')}

@@ -5,7 +5,7 @@ import { EXPIRY_NOTICE_DAYS, type EvidenceDocument } from '../../utils/documents
 import { deleteDocument, saveDocument } from '../../utils/store/documentActions';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonFormScreen } from '../people/PersonFormScreen';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { DeleteButton } from '../ui/DeleteButton';
 import { Footnote } from '../ui/Footnote';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';

@@ -8,7 +8,7 @@ import type { Tone } from '../../utils/theme/colors';
 import { spacing } from '../../utils/theme/metrics';
 import type { Destination } from '../navigation/routes';
 import { useAppNavigation, useOpenDestination } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { LapseNotice } from '../permits/LapseNotice';
 import { RenewalCountdown } from '../permits/RenewalCountdown';
 import { Button } from '../ui/Button';

@@ -5,7 +5,7 @@ import { formatMonthCount } from '../../utils/i18n/formatDuration';
 import type { CPermitCount } from '../../utils/permits/cPermitStage';
 import { radius, spacing } from '../../utils/theme/metrics';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Figure } from '../ui/Figure';
 import { Column, Row } from '../ui/Layout';
 import { MutedText } from '../ui/Text';

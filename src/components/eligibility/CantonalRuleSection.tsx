@@ -7,7 +7,7 @@ import {
 } from '../../utils/requirements/describeCantonalRule';
 import type { RequirementKind } from '../../utils/requirements/requirement';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';

@@ -5,7 +5,7 @@ import type { Eligibility } from '../../utils/eligibility/assessEligibility';
 import { spacing } from '../../utils/theme/metrics';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { PersonSwitcher } from '../people/PersonSwitcher';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

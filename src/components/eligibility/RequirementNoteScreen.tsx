@@ -4,7 +4,7 @@ import { getRequirement } from '../../utils/requirements/listRequirements';
 import { updateRequirementMark } from '../../utils/store/requirementActions';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonFormScreen } from '../people/PersonFormScreen';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { useAppForm } from '../ui/form/useAppForm';
 import { useFormExit } from '../ui/form/useFormExit';

@@ -5,7 +5,7 @@ import {
   getRequirementTitle,
 } from '../../utils/requirements/requirementText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
 

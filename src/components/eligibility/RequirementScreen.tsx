@@ -8,7 +8,7 @@ import { EvidenceSection } from '../documents/EvidenceSection';
 import { ArticleRow } from '../law/ArticleRow';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { CountingRules } from '../residence/CountingRules';
 import { Card } from '../ui/Card';
 import { Introduction } from '../ui/Introduction';

@@ -6,7 +6,7 @@ import { updatePerson } from '../../utils/store/personActions';
 import { updateRequirementMark } from '../../utils/store/requirementActions';
 import type { Destination } from '../navigation/routes';
 import { useOpenDestination } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useRunAction } from '../runtime/useRunAction';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

@@ -3,7 +3,7 @@ import { NATURALISATION_ROUTES, ROUTE_OVERRIDES } from '../../utils/people/perso
 import { updatePerson } from '../../utils/store/personActions';
 import { MarriageRows } from '../people/AnswerRows';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useRunAction } from '../runtime/useRunAction';
 import { RowGroup } from '../ui/Card';
 import { ChoiceCard } from '../ui/ChoiceCard';

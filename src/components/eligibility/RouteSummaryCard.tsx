@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { describeReadyDate } from '../../utils/eligibility/describeReadyDate';
 import type { NaturalisationRoute } from '../../utils/people/person';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Layout';

@@ -8,7 +8,7 @@ import { joinDetails } from '../../utils/i18n/joinDetails';
 import { SEM_ROUTE_URLS } from '../../utils/law/authorityUrls';
 import { spacing } from '../../utils/theme/metrics';
 import { useOpenLink } from '../law/useOpenLink';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Divider } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { HeroCard } from '../ui/HeroCard';

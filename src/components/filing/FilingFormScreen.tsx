@@ -5,7 +5,7 @@ import { NATURALISATION_ROUTES, ROUTE_OVERRIDES, type Person } from '../../utils
 import { updatePerson } from '../../utils/store/personActions';
 import { listCantonOptions } from '../people/cantonOptions';
 import { PersonFormScreen } from '../people/PersonFormScreen';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { DeleteButton } from '../ui/DeleteButton';
 import { useAppForm } from '../ui/form/useAppForm';

@@ -11,7 +11,7 @@ import { joinDetails } from '../../utils/i18n/joinDetails';
 import { saveLetter } from '../../utils/store/letterActions';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useRunAction } from '../runtime/useRunAction';
 import { useToday } from '../runtime/useRuntime';
 import { Button } from '../ui/Button';

@@ -6,7 +6,7 @@ import { deleteLetter, saveLetter } from '../../utils/store/letterActions';
 import { useLetterReminder } from '../alerts/useLetterReminder';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonFormScreen } from '../people/PersonFormScreen';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { DeleteButton } from '../ui/DeleteButton';
 import { Footnote } from '../ui/Footnote';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { compareDates } from '../../utils/dates/isoDate';
 import { describeReplyState } from '../../utils/filing/letterText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';

@@ -10,7 +10,8 @@ import {
 import { addPerson } from '../../utils/store/personActions';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppStore } from '../runtime/useRuntime';
-import { useConfirmDiscard, useFormExit } from '../ui/form/useFormExit';
+import { useConfirmDiscard } from '../ui/form/useDiscardGuard';
+import { useFormExit } from '../ui/form/useFormExit';
 import { useHardwareBack } from '../ui/useHardwareBack';
 import { ANSWER_QUESTIONS } from './answerQuestions';
 import { DoubleTapGuard } from './DoubleTapGuard';

@@ -4,7 +4,8 @@ import type { OnboardingDraft } from '../../utils/onboarding/onboardingDraft';
 import type { PersonAnswers } from '../../utils/people/person';
 import { useRequiredContext } from '../runtime/useRequiredContext';
 import { Button } from '../ui/Button';
-import { useDiscardGuard, type FormExit } from '../ui/form/useFormExit';
+import { useDiscardGuard } from '../ui/form/useDiscardGuard';
+import { type FormExit } from '../ui/form/useFormExit';
 import { Introduction } from '../ui/Introduction';
 import { Screen } from '../ui/Screen';
 

@@ -12,10 +12,10 @@ import { Button } from '../ui/Button';
 import { Contours } from '../ui/HeroCard';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
+import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { createThemedStyles } from '../ui/useColors';
-import { Logo } from './Logo';
 
 const FEATURES = [
   { icon: CalendarCheck, textKey: 'welcome.counted' },

@@ -5,7 +5,7 @@ import { deletePerson } from '../../utils/store/personActions';
 import { useAppStore } from '../runtime/useRuntime';
 import { DeleteButton } from '../ui/DeleteButton';
 import { useFormExit } from '../ui/form/useFormExit';
-import { useEligibility } from './useCurrentPerson';
+import { useEligibility } from './useEligibility';
 
 /** Renders nothing for the first person, who is removed only by deleting all data. */
 export function DeletePersonButton() {

@@ -2,7 +2,8 @@ import type { AnyFormApi } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
-import { useDiscardGuard, type FormExit } from '../ui/form/useFormExit';
+import { useDiscardGuard } from '../ui/form/useDiscardGuard';
+import { type FormExit } from '../ui/form/useFormExit';
 import { Screen } from '../ui/Screen';
 import { PersonScreenHeader } from './PersonScreenHeader';
 

@@ -9,7 +9,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { AnswerRow, MarriageRows } from './AnswerRows';
 import { DeletePersonButton } from './DeletePersonButton';
 import { PersonScreenHeader } from './PersonScreenHeader';
-import { useEligibility } from './useCurrentPerson';
+import { useEligibility } from './useEligibility';
 
 export function PersonScreen({ navigation }: ScreenProps<'Person'>) {
   const { t } = useTranslation();

@@ -1,18 +1,12 @@
-import type { Eligibility } from '../../utils/eligibility/assessEligibility';
 import { getDisplayName } from '../../utils/people/getDisplayName';
 import type { Person } from '../../utils/people/person';
-import { selectCurrentPerson, selectEligibility } from '../../utils/store/selectors';
+import { selectCurrentPerson } from '../../utils/store/selectors';
 import { useAppStore } from '../runtime/useRuntime';
 
 export function useCurrentPerson(): Person {
   const person = useAppStore(selectCurrentPerson);
   if (!person) throw new Error('useCurrentPerson was called while state.people is empty');
   return person;
-}
-
-export function useEligibility(): Eligibility {
-  const person = useCurrentPerson();
-  return useAppStore((state) => selectEligibility(state, person));
 }
 
 /** The current person's name for a header. Undefined while there is only one person. */

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { updatePermit } from '../../utils/store/permitActions';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useRunAction } from '../runtime/useRunAction';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

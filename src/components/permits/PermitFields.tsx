@@ -1,9 +1,10 @@
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import type { PermitValues } from '../../utils/permits/permitSchemas';
+import { getEndDateLabel } from '../../utils/permits/permitText';
 import { RowGroup } from '../ui/Card';
 import { withFieldGroup } from '../ui/form/useAppForm';
-import { getEndDateLabel, listPermitOptions } from './permitText';
+import { listPermitOptions } from './permitOptions';
 
 const defaultValues: PermitValues = { type: null, startDate: null, endDate: null };
 

@@ -5,7 +5,7 @@ import { createPermitSchema } from '../../utils/permits/permitSchemas';
 import { addPermit, deletePermit, updatePermit } from '../../utils/store/permitActions';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonFormScreen } from '../people/PersonFormScreen';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { DeleteButton } from '../ui/DeleteButton';
 import { Footnote } from '../ui/Footnote';
 import { useAppForm } from '../ui/form/useAppForm';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { addYears } from '../../utils/dates/isoDate';
 import { createRenewalSchema } from '../../utils/permits/permitSchemas';
+import { getEndDateLabel } from '../../utils/permits/permitText';
 import { updatePermit } from '../../utils/store/permitActions';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonFormScreen } from '../people/PersonFormScreen';
@@ -9,7 +10,6 @@ import { RowGroup } from '../ui/Card';
 import { useAppForm } from '../ui/form/useAppForm';
 import { useFormExit } from '../ui/form/useFormExit';
 import { Introduction } from '../ui/Introduction';
-import { getEndDateLabel } from './permitText';
 
 /** Asks for a renewed permit's new end date, and keeps its start date. */
 export function PermitRenewalScreen({ route }: ScreenProps<'PermitRenewal'>) {

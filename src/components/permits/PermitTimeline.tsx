@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate, formatDateRange } from '../../utils/dates/formatDate';
 import { compareDates } from '../../utils/dates/isoDate';
 import { PERMIT_WEIGHTS, type Permit } from '../../utils/permits/permit';
+import { describePermitWeight } from '../../utils/permits/permitText';
 import { spacing } from '../../utils/theme/metrics';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { IconTile, LetterTile } from '../ui/Tile';
 import { TimelineItem } from '../ui/TimelineItem';
 import { GapCard } from './GapCard';
-import { describePermitWeight } from './permitText';
 
 function PermitCard({ permit: { id, type, startDate, endDate } }: { permit: Permit }) {
   const { t } = useTranslation();

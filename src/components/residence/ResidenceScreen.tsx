@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countDaysByYear } from '../../utils/residence/yearlyDays';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Footnote } from '../ui/Footnote';

@@ -4,7 +4,7 @@ import { listThresholds, type Threshold } from '../../utils/eligibility/listThre
 import { joinDetails } from '../../utils/i18n/joinDetails';
 import type { NaturalisationRoute } from '../../utils/people/person';
 import { getRequirement, ROUTE_CONDITION_KINDS } from '../../utils/requirements/listRequirements';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Card, Divider } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';

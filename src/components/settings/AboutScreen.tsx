@@ -7,11 +7,11 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../ui/Card';
+import { ParagraphRow } from '../ui/ParagraphRow';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { BrandCard } from './BrandCard';
-import { StatementRow } from './StatementRow';
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -21,19 +21,19 @@ export function AboutScreen() {
       <BrandCard subtitle={version && t('about.version', { version })} body={t('about.tagline')} />
       <SectionHeader title={t('about.disclaimer.heading')} />
       <RowGroup>
-        <StatementRow
+        <ParagraphRow
           icon={Landmark}
           tone="warning"
           title={t('about.disclaimer.independent.title')}
           body={t('about.disclaimer.independent.body')}
         />
-        <StatementRow
+        <ParagraphRow
           icon={Scale}
           tone="warning"
           title={t('about.disclaimer.advice.title')}
           body={t('about.disclaimer.advice.body')}
         />
-        <StatementRow
+        <ParagraphRow
           icon={SearchCheck}
           tone="info"
           title={t('about.disclaimer.facts.title')}
@@ -42,17 +42,17 @@ export function AboutScreen() {
       </RowGroup>
       <SectionHeader title={t('about.credits.heading')} />
       <RowGroup>
-        <StatementRow
+        <ParagraphRow
           icon={Type}
           title={t('about.credits.fonts.title')}
           body={t('about.credits.fonts.body')}
         />
-        <StatementRow
+        <ParagraphRow
           icon={Shapes}
           title={t('about.credits.icons.title')}
           body={t('about.credits.icons.body')}
         />
-        <StatementRow
+        <ParagraphRow
           icon={Newspaper}
           title={t('about.credits.news.title')}
           body={t('about.credits.news.body')}

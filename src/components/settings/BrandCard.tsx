@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Logo } from '../onboarding/Logo';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Layout';
+import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 
 /** The app's logo and name above `body`. */

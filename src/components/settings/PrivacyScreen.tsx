@@ -11,10 +11,10 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../ui/Card';
 import { Introduction } from '../ui/Introduction';
+import { ParagraphRow } from '../ui/ParagraphRow';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
-import { StatementRow } from './StatementRow';
 
 const SECTIONS = [
   {
@@ -62,7 +62,7 @@ export function PrivacyScreen() {
           <SectionHeader title={t(`${name}.heading`)} />
           <RowGroup>
             {rows.map(({ key, icon }) => (
-              <StatementRow
+              <ParagraphRow
                 key={key}
                 icon={icon}
                 tone={tone}

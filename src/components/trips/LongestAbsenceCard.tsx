@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { toEpochDay } from '../../utils/dates/isoDate';
 import { formatNumber } from '../../utils/i18n/formatNumber';
 import { measureLongestAbsence } from '../../utils/residence/longestAbsence';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { Column } from '../ui/Layout';

@@ -10,14 +10,15 @@ import {
 } from '../../utils/trips/tripSchemas';
 import { describeTrip } from '../../utils/trips/tripText';
 import type { ScreenProps } from '../navigation/routes';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useAppStore } from '../runtime/useRuntime';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { DeleteButton } from '../ui/DeleteButton';
 import { Footnote } from '../ui/Footnote';
 import { useAppForm } from '../ui/form/useAppForm';
-import { useDiscardGuard, useFormExit } from '../ui/form/useFormExit';
+import { useDiscardGuard } from '../ui/form/useDiscardGuard';
+import { useFormExit } from '../ui/form/useFormExit';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ParticipantsField } from './ParticipantsField';

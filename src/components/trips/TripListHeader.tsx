@@ -2,10 +2,10 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useExportTrips } from '../tripImport/useExportTrips';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { LongestAbsenceCard } from './LongestAbsenceCard';
-import { useExportTrips } from './useExportTrips';
 
 export function TripListHeader() {
   const { t } = useTranslation();

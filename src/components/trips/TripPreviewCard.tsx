@@ -8,6 +8,7 @@ import { formatNumber } from '../../utils/i18n/formatNumber';
 import { getDisplayName } from '../../utils/people/getDisplayName';
 import type { Person } from '../../utils/people/person';
 import { selectEligibility } from '../../utils/store/selectors';
+import { describeTripWarning } from '../../utils/trips/describeTripWarning';
 import { previewTrip } from '../../utils/trips/previewTrip';
 import {
   countTripDays,
@@ -22,7 +23,6 @@ import { Figure } from '../ui/Figure';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { MutedText, Text } from '../ui/Text';
-import { describeTripWarning } from './describeTripWarning';
 import { LimitBar } from './LimitBar';
 import { ResidenceEffectRows } from './ResidenceEffectRows';
 

@@ -8,7 +8,7 @@ import { spacing } from '../../utils/theme/metrics';
 import { groupTrips } from '../../utils/trips/groupTrips';
 import type { ScreenProps } from '../navigation/routes';
 import { PersonScreenHeader } from '../people/PersonScreenHeader';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { Button } from '../ui/Button';
 import { RowGroupItem } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';

@@ -2,7 +2,7 @@ import { formatNumber } from '../i18n/formatNumber';
 import { t } from '../i18n/i18n';
 import { LAW_ARTICLES, type LawArticle } from '../law/lawArticles';
 import type { NaturalisationRoute } from '../people/person';
-import { describeWeight } from '../permits/describeWeight';
+import { describeWeight } from '../permits/permitText';
 import { listSumTerms, type SumTerm } from '../residence/residenceSum';
 import type { ResidenceAssessment } from './assessResidence';
 

@@ -1,9 +1,9 @@
 import { formatDate } from '../dates/formatDate';
 import { compareDates, type IsoDate } from '../dates/isoDate';
 import { t } from '../i18n/i18n';
-import { describeWeight } from '../permits/describeWeight';
 import type { Permit } from '../permits/permit';
 import type { PermitGap } from '../permits/permitGaps';
+import { describeWeight } from '../permits/permitText';
 import { markup, type Markup } from './markup';
 import type { StatementInput } from './statementInput';
 

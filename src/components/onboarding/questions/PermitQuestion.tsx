@@ -1,7 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { createCurrentPermitSchema } from '../../../utils/permits/permitSchemas';
-import { getEndDateLabel } from '../../permits/permitText';
+import { getEndDateLabel } from '../../../utils/permits/permitText';
 import { useToday } from '../../runtime/useRuntime';
 import { RowGroup } from '../../ui/Card';
 import { Footnote } from '../../ui/Footnote';

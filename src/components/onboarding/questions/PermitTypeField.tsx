@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PermitType } from '../../../utils/permits/permit';
-import { describePermitWeight, listPermitOptions } from '../../permits/permitText';
+import { describePermitWeight } from '../../../utils/permits/permitText';
+import { listPermitOptions } from '../../permits/permitOptions';
 import { ChoiceCard } from '../../ui/ChoiceCard';
 import { FieldError } from '../../ui/form/FieldError';
 import { useFieldContext } from '../../ui/form/formContexts';

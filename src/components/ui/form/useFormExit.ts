@@ -1,9 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useStore, type AnyFormApi } from '@tanstack/react-form';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRunAction, type Action } from '../../runtime/useRunAction';
-import { useRequestConfirmation } from '../OverlayProvider';
 
 interface SaveOptions {
   errorMessage?: string;
@@ -34,34 +31,4 @@ export function useFormExit(): FormExit {
   }
 
   return { saveAndClose, isSaved: () => statusRef.current === 'saved' };
-}
-
-export function useConfirmDiscard() {
-  const { t } = useTranslation();
-  const requestConfirmation = useRequestConfirmation();
-  return function confirmDiscard(onConfirm: () => void) {
-    requestConfirmation({
-      title: t('common.discard.title'),
-      body: t('common.discard.body'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      onConfirm,
-    });
-  };
-}
-
-/** Asks before the user leaves an edited form in any way. Inactive without `formExit`. */
-export function useDiscardGuard(
-  form: Pick<AnyFormApi, 'store'>,
-  formExit: FormExit | undefined,
-): void {
-  const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
-  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
-
-  usePreventRemove(isEdited && formExit !== undefined, ({ data }) => {
-    const leaveScreen = () => navigation.dispatch(data.action);
-    if (formExit?.isSaved()) leaveScreen();
-    else confirmDiscard(leaveScreen);
-  });
 }

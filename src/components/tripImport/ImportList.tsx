@@ -10,12 +10,12 @@ import { countTripDays, getTripPhase } from '../../utils/trips/trip';
 import type { CsvError, CsvTrip, RowErrorCode } from '../../utils/trips/tripsCsv';
 import { formatTripDates, getTripName } from '../../utils/trips/tripText';
 import { useToday } from '../runtime/useRuntime';
+import { DayCount } from '../trips/DayCount';
 import { RowGroupItem } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { useContentPadding } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { DateTile, IconTile } from '../ui/Tile';
-import { DayCount } from './DayCount';
 
 type RowError = CsvError<RowErrorCode>;
 

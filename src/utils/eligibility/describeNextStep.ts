@@ -1,10 +1,10 @@
-import { countDaysBetween } from '../../utils/dates/isoDate';
-import type { Eligibility } from '../../utils/eligibility/assessEligibility';
-import type { NextStep } from '../../utils/eligibility/findNextStep';
-import { formatReplyCountdown } from '../../utils/filing/letterText';
-import { t } from '../../utils/i18n/i18n';
-import type { PermitRenewal, RenewalWindow } from '../../utils/permits/permitRenewal';
-import { getRequirementTitle } from '../../utils/requirements/requirementText';
+import { countDaysBetween } from '../dates/isoDate';
+import { formatReplyCountdown } from '../filing/letterText';
+import { t } from '../i18n/i18n';
+import type { PermitRenewal, RenewalWindow } from '../permits/permitRenewal';
+import { getRequirementTitle } from '../requirements/requirementText';
+import type { Eligibility } from './assessEligibility';
+import type { NextStep } from './findNextStep';
 
 interface StepText {
   title: string;

@@ -8,6 +8,7 @@ import { createTripSchema } from '../../utils/trips/tripSchemas';
 import { isRowError, type ParsedTrips } from '../../utils/trips/tripsCsv';
 import { useCurrentPerson } from '../people/useCurrentPerson';
 import { useAppStore, useRuntime, useToday } from '../runtime/useRuntime';
+import { ParticipantsField } from '../trips/ParticipantsField';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
@@ -20,7 +21,6 @@ import { ImportEffectCard } from './ImportEffectCard';
 import { ImportLayout } from './ImportLayout';
 import { ImportList } from './ImportList';
 import { ImportSummaryCard } from './ImportSummaryCard';
-import { ParticipantsField } from './ParticipantsField';
 
 interface ImportPreviewProps {
   parsed: ParsedTrips;

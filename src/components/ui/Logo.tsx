@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { useColors } from '../ui/useColors';
+import { useColors } from './useColors';
 
 /** The app icon in inverted colours, for use on the hero colour. */
 export function Logo({ size }: { size: number }) {

@@ -7,10 +7,10 @@ import { selectEligibility } from '../../utils/store/selectors';
 import type { TripImportPlan } from '../../utils/trips/planTripImport';
 import { previewTripImport, type TripImportPreview } from '../../utils/trips/previewTripImport';
 import { useAppStore } from '../runtime/useRuntime';
+import { ResidenceEffectRows } from '../trips/ResidenceEffectRows';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { MutedText, Text } from '../ui/Text';
-import { ResidenceEffectRows } from './ResidenceEffectRows';
 
 function ImportWarnings({ interruptionDates, permitLapseDates }: TripImportPreview) {
   const { t } = useTranslation();

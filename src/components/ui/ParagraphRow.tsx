@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../utils/theme/colors';
 import { spacing } from '../../utils/theme/metrics';
-import { Column, Row } from '../ui/Layout';
-import { MutedText, Text } from '../ui/Text';
-import { IconTile } from '../ui/Tile';
+import { Column, Row } from './Layout';
+import { MutedText, Text } from './Text';
+import { IconTile } from './Tile';
 
-interface StatementRowProps {
+interface ParagraphRowProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
@@ -14,7 +14,7 @@ interface StatementRowProps {
 }
 
 /** A row of a `RowGroup` with a paragraph of text, and its icon beside the first line. */
-export function StatementRow({ icon, tone, title, body }: StatementRowProps) {
+export function ParagraphRow({ icon, tone, title, body }: ParagraphRowProps) {
   return (
     <Row gap="md" align="flex-start" style={styles.row}>
       <IconTile icon={icon} tone={tone} />

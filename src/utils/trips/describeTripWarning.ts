@@ -1,9 +1,9 @@
-import type { IsoDate } from '../../utils/dates/isoDate';
-import { t } from '../../utils/i18n/i18n';
-import type { PermitType } from '../../utils/permits/permit';
-import type { Tone } from '../../utils/theme/colors';
-import { describeTrip } from '../../utils/trips/tripText';
-import type { TripWarning } from '../../utils/trips/tripWarnings';
+import type { IsoDate } from '../dates/isoDate';
+import { t } from '../i18n/i18n';
+import type { PermitType } from '../permits/permit';
+import type { Tone } from '../theme/colors';
+import { describeTrip } from './tripText';
+import type { TripWarning } from './tripWarnings';
 
 function joinSentences(...sentences: (string | false)[]): string {
   return sentences.filter(Boolean).join(' ');

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shareFileContent } from '../../utils/files/plaintextFiles';
 import { createTripsFile } from '../../utils/trips/formatTripsCsv';
-import { useEligibility } from '../people/useCurrentPerson';
+import { useEligibility } from '../people/useEligibility';
 import { useRunAction } from '../runtime/useRunAction';
 
 /** Shares the current person's trips as a CSV file. */

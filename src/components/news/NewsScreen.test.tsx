@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildFeedXml } from '../../../dev/feed/fixtureFeeds';
+import { eligibilityScenarios } from '../../../dev/scenarios/eligibilityScenarios';
 import { residenceScenarios } from '../../../dev/scenarios/residenceScenarios';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { openTab, pressButton } from '../../../test/userActions';
 import { refreshNewsCache } from '../../utils/news/refreshNewsCache';
 
 const LATEST_HEADLINE = "What it's like to vote for the first time as a new Swiss citizen";
@@ -144,4 +145,15 @@ test('a failed cache write is shown', async () => {
   services.setDatabaseReadOnly(true);
   await pressButton('Refresh news');
   expect(screen.getByText('We couldn’t update the news')).toBeOnTheScreen();
+});
+
+test('the Dashboard still reads "No connection" after a person is deleted', async () => {
+  services.isOnline.mockResolvedValue(false);
+  await renderApp({ scenario: eligibilityScenarios.couple, services });
+  await openTab('You');
+  await pressButton('Partner');
+  await pressButton('Delete this person');
+  await pressButton('Delete this person');
+  await openTab('Dashboard');
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
 });

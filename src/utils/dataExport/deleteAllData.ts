@@ -14,6 +14,7 @@ function resetStore({ database, store }: Runtime): void {
     ...loadRecords(database),
     ...DEFAULT_VIEW_PREFERENCES,
     alertStatus: INITIAL_ALERT_STATUS,
+    newsStatus: 'idle',
     missingFiles: [],
     today: store.getState().today,
   };

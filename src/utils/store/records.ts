@@ -3,11 +3,11 @@ import { selectAlertSettingRows } from '../database/queries/alertSettings';
 import { selectDismissedStepRows } from '../database/queries/dismissedSteps';
 import { selectDocumentRows } from '../database/queries/documents';
 import { selectLetterRows } from '../database/queries/letters';
+import { selectNewsCache } from '../database/queries/news';
 import { selectPersonRows } from '../database/queries/people';
 import { selectPermitRows } from '../database/queries/permits';
 import { selectRequirementMarkRows } from '../database/queries/requirementMarks';
 import { selectTripRows } from '../database/queries/trips';
-import { loadNewsRecords } from './newsRecords';
 import { loadPassportRecords } from './passportRecords';
 import { loadPracticeRecords } from './practiceRecords';
 
@@ -23,7 +23,7 @@ export function loadRecords(database: AppDatabase) {
     dismissedSteps: selectDismissedStepRows(database),
     alertSettings: selectAlertSettingRows(database),
     ...loadPracticeRecords(database),
-    ...loadNewsRecords(database),
+    ...selectNewsCache(database),
     ...loadPassportRecords(database),
   };
 }

@@ -4,6 +4,7 @@ import { selectMissingFileRows } from '../database/queries/missingFiles';
 import type { IsoDate } from '../dates/isoDate';
 import { getToday } from '../dates/localDate';
 import type { MissingFile } from '../documents/missingFile';
+import type { NewsStatus } from '../news/newsItem';
 import type { Services } from '../services/services';
 import { INITIAL_ALERT_STATUS, type AlertStatus } from './alertStatus';
 import { loadRecords, type Records } from './records';
@@ -11,6 +12,8 @@ import { loadViewPreferences, type ViewPreferences } from './viewPreferences';
 
 export interface AppState extends Records, ViewPreferences {
   alertStatus: AlertStatus;
+  /** The state of this session's latest refresh. It is not stored. */
+  newsStatus: NewsStatus;
   missingFiles: MissingFile[];
   today: IsoDate;
 }
@@ -33,6 +36,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     ...loadRecords(database),
     ...viewPreferences,
     alertStatus: INITIAL_ALERT_STATUS,
+    newsStatus: 'idle',
     missingFiles: selectMissingFileRows(database),
     today: getToday(services.getNow()),
   }));

@@ -1,5 +1,5 @@
 import { assessEligibility } from '../src/utils/eligibility/assessEligibility';
-import { EMPTY_ANSWERS } from '../src/utils/people/person';
+import { createPerson, EMPTY_ANSWERS } from '../src/utils/people/person';
 import { MARKED_REQUIREMENT_KINDS } from '../src/utils/requirements/requirement';
 
 export const TODAY = '2027-01-09';
@@ -62,16 +62,8 @@ export function buildMarks(statusesByKind = {}) {
 export function buildProfile({ person = {}, ...records } = {}) {
   return {
     person: {
-      ...EMPTY_ANSWERS,
-      id: PERSON_ID,
+      ...createPerson(EMPTY_ANSWERS, PERSON_ID, '2027-01-09T12:00:00.000Z'),
       arrivalDate: '2023-01-09',
-      routeOverride: 'auto',
-      hasEarlyCEligibility: false,
-      hasAppliedForCPermit: false,
-      confirmedYearsRoute: null,
-      decisionDate: null,
-      decisionOutcome: null,
-      createdAt: '2027-01-09T12:00:00.000Z',
       ...person,
     },
     permits: [buildPermit('B', person.arrivalDate ?? '2023-01-09')],

@@ -1,9 +1,10 @@
 import type { WidgetServices } from '../../src/utils/services/widgetServices';
 import type { WidgetSnapshot } from '../../src/utils/widgets/widgetSnapshot';
+import { previewOptions } from '../previewOptions';
 
 /** Keeps the snapshot in memory. `?widgets=android` shows Android's instructions. */
 export function createPreviewWidgetServices(): WidgetServices {
-  const isAndroid = new URLSearchParams(window.location.search).get('widgets') === 'android';
+  const isAndroid = previewOptions.get('widgets') === 'android';
   let savedSnapshot: WidgetSnapshot | null = null;
   return {
     widgetPlatform: isAndroid ? 'android' : 'ios',

@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createExportFile } from '../../utils/dataExport/createExportFile';
 import { shareFileContent } from '../../utils/files/plaintextFiles';
-import { useRunAction } from '../runtime/useRunAction';
+import { useBusyAction } from '../runtime/useBusyAction';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
@@ -14,16 +13,13 @@ import { Sheet } from '../ui/Sheet';
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('translation', { keyPrefix: 'dataExport.export' });
-  const runAction = useRunAction();
-  const [isSharing, setIsSharing] = useState(false);
+  const { isBusy, runBusyAction } = useBusyAction();
 
   async function shareExport() {
-    setIsSharing(true);
-    const hasSucceeded = await runAction(
+    const hasSucceeded = await runBusyAction(
       (runtime) => shareFileContent(runtime.services, createExportFile(runtime)),
       t('failed'),
     );
-    setIsSharing(false);
     // The share sheet does not report whether the file was saved, so no success is announced.
     if (hasSucceeded) onClose();
   }
@@ -45,7 +41,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
         />
       </RowGroup>
       <Footnote>{t('storage')}</Footnote>
-      <Button icon={Share} label={t('confirm')} isBusy={isSharing} onPress={shareExport} />
+      <Button icon={Share} label={t('confirm')} isBusy={isBusy} onPress={shareExport} />
     </Sheet>
   );
 }

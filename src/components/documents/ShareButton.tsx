@@ -1,22 +1,18 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EvidenceDocument } from '../../utils/documents/evidenceDocument';
 import { shareDocument } from '../../utils/store/documentActions';
-import { useRunAction } from '../runtime/useRunAction';
+import { useBusyAction } from '../runtime/useBusyAction';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { MutedText } from '../ui/Text';
 
 export function ShareButton({ document }: { document: EvidenceDocument }) {
   const { t } = useTranslation('translation', { keyPrefix: 'documents.viewer' });
-  const runAction = useRunAction();
-  const [isSharing, setIsSharing] = useState(false);
+  const { isBusy, runBusyAction } = useBusyAction();
 
   async function shareCopy() {
-    setIsSharing(true);
-    await runAction((runtime) => shareDocument(runtime, document));
-    setIsSharing(false);
+    await runBusyAction((runtime) => shareDocument(runtime, document));
   }
 
   return (
@@ -25,7 +21,7 @@ export function ShareButton({ document }: { document: EvidenceDocument }) {
         variant="secondary"
         icon={Share}
         label={t('share')}
-        isBusy={isSharing}
+        isBusy={isBusy}
         onPress={shareCopy}
       />
       <MutedText preset="caption" align="center">

@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { createFilingSchema } from '../../utils/filing/filingSchemas';
 import { NATURALISATION_ROUTES, ROUTE_OVERRIDES, type Person } from '../../utils/people/person';
 import { updatePerson } from '../../utils/store/personActions';
-import { listCantonOptions } from '../people/cantonOptions';
 import { PersonFormScreen } from '../people/PersonFormScreen';
 import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
@@ -11,6 +10,7 @@ import { DeleteButton } from '../ui/DeleteButton';
 import { useAppForm } from '../ui/form/useAppForm';
 import { useFormExit } from '../ui/form/useFormExit';
 import { Introduction } from '../ui/Introduction';
+import { FilingFields } from './FilingFields';
 
 const WITHDRAWN_FILING: Partial<Person> = {
   routeOverride: 'auto',
@@ -47,14 +47,7 @@ export function FilingFormScreen() {
     <PersonFormScreen form={form} formExit={formExit} title={t('filing.form.title')}>
       <Introduction title={t('filing.form.question')} body={t('filing.form.body')} />
       <RowGroup>
-        <form.AppField name="filedDate">
-          {(field) => <field.DateField label={t('onboarding.filing.dateLabel')} />}
-        </form.AppField>
-        <form.AppField name="filedCanton">
-          {(field) => (
-            <field.SelectField label={t('onboarding.canton.label')} options={listCantonOptions()} />
-          )}
-        </form.AppField>
+        <FilingFields form={form} fields={{ filedDate: 'filedDate', filedCanton: 'filedCanton' }} />
         {routeChoice.isSimplifiedOpen && (
           <form.AppField name="routeOverride">
             {(field) => (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatArticle, getArticleUrl, type LawArticle } from '../../utils/law/lawArticles';
 import { spacing } from '../../utils/theme/metrics';
-import { Text } from '../ui/Text';
+import { MutedText, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useOpenLink } from './useOpenLink';
 
@@ -17,9 +17,7 @@ export function RuleRow({ title, body, article }: RuleRowProps) {
   return (
     <Touchable role="link" onPress={() => openLink(getArticleUrl(article))} style={styles.row}>
       <Text preset="bodyMedium">{title}</Text>
-      <Text preset="secondary" color="textMuted">
-        {body}
-      </Text>
+      <MutedText>{body}</MutedText>
       <Text preset="secondaryStrong" color="accent">
         {formatArticle(article)}
       </Text>

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useEligibility } from '../people/useEligibility';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
+import { MutedText, Text } from '../ui/Text';
 import { IconTile, LetterTile } from '../ui/Tile';
 import { TimelineItem } from '../ui/TimelineItem';
 import { GapCard } from './GapCard';
@@ -77,9 +77,7 @@ export function PermitTimeline() {
         <TimelineItem isLast marker={<IconTile icon={MapPin} tone="accent" />}>
           <View style={styles.arrival}>
             <Text preset="bodyMedium">{t('permits.arrival')}</Text>
-            <Text preset="secondary" color="textMuted">
-              {formatDate(residence.arrivalDate)}
-            </Text>
+            <MutedText>{formatDate(residence.arrivalDate)}</MutedText>
           </View>
         </TimelineItem>
       )}

@@ -1,26 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shareFileContent } from '../../utils/files/plaintextFiles';
 import { createTripsFile } from '../../utils/trips/formatTripsCsv';
 import { useEligibility } from '../people/useEligibility';
-import { useRunAction } from '../runtime/useRunAction';
+import { useBusyAction } from '../runtime/useBusyAction';
 
 /** Shares the current person's trips as a CSV file. */
 export function useExportTrips() {
   const { t } = useTranslation();
-  const runAction = useRunAction();
+  const { isBusy, runBusyAction } = useBusyAction();
   const { profile, today } = useEligibility();
-  const [isExporting, setIsExporting] = useState(false);
 
   async function exportTrips() {
-    if (isExporting) return;
-    setIsExporting(true);
-    await runAction(
+    if (isBusy) return;
+    await runBusyAction(
       ({ services }) => shareFileContent(services, createTripsFile(profile.trips, today)),
       t('tripTransfer.export.failed'),
     );
-    setIsExporting(false);
   }
 
-  return { isExporting, exportTrips };
+  return { isExporting: isBusy, exportTrips };
 }

@@ -3,16 +3,14 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../utils/theme/metrics';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { MutedText } from './Text';
 
 /** Muted help text below a card. */
 export function Footnote({ icon, children }: { icon?: LucideIcon; children: string }) {
   return (
     <Row style={styles.footnote}>
       {icon && <Icon icon={icon} size={16} color="textMuted" />}
-      <Text preset="secondary" color="textMuted">
-        {children}
-      </Text>
+      <MutedText>{children}</MutedText>
     </Row>
   );
 }

@@ -1,23 +1,17 @@
-import type { ColorName } from '../../utils/theme/colors';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { MutedText, Text } from './Text';
 
 interface ValueRowProps {
   label: string;
   value: string;
-  valueColor?: ColorName;
 }
 
 /** A compact line of a card: a muted label and its value. */
-export function ValueRow({ label, value, valueColor }: ValueRowProps) {
+export function ValueRow({ label, value }: ValueRowProps) {
   return (
     <Row justify="space-between" wrap accessible>
-      <Text preset="secondary" color="textMuted">
-        {label}
-      </Text>
-      <Text preset="secondaryStrong" color={valueColor}>
-        {value}
-      </Text>
+      <MutedText>{label}</MutedText>
+      <Text preset="secondaryStrong">{value}</Text>
     </Row>
   );
 }

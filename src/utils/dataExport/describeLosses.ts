@@ -1,3 +1,4 @@
+import { formatBulletList } from '../i18n/formatBulletList';
 import { t } from '../i18n/i18n';
 import { getDisplayName } from '../people/getDisplayName';
 import type { Records } from '../store/records';
@@ -8,10 +9,6 @@ type CountedRecords = Pick<
   Records,
   'permits' | 'trips' | 'letters' | 'documents' | 'passportDetails'
 >;
-
-function formatBulletList(introduction: string, items: string[]): string {
-  return [introduction, ...items.map((item) => `•  ${item}`)].join('\n');
-}
 
 function describeCounts({ passportDetails, ...records }: CountedRecords): string[] {
   const lists = { ...records, photos: passportDetails.filter(({ photoId }) => photoId) };

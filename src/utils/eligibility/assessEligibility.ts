@@ -6,6 +6,7 @@ import {
   type RequirementInput,
 } from '../requirements/listRequirements';
 import { mergeTripsIntoAbsences, type Absence } from '../residence/absences';
+import { listStartedTrips } from '../trips/trip';
 import { assessPermit } from './assessPermit';
 import { assessResidence, type ResidenceAssessment } from './assessResidence';
 import { chooseRoute, type RouteChoice } from './chooseRoute';
@@ -22,8 +23,7 @@ export interface Eligibility extends RequirementInput {
 }
 
 function listAbsencesWithoutArrival({ trips }: Profile, today: IsoDate): Absence[] {
-  const startedTrips = trips.filter((trip) => trip.startDate <= today);
-  return mergeTripsIntoAbsences(startedTrips, -Infinity, today);
+  return mergeTripsIntoAbsences(listStartedTrips(trips, today), -Infinity, today);
 }
 
 export function assessEligibility(profile: Profile, today: IsoDate): Eligibility {

@@ -1,3 +1,4 @@
+import { toClockTime } from '../dates/clockTime';
 import { formatDate } from '../dates/formatDate';
 import type { IsoDate } from '../dates/isoDate';
 import { toLocalDate } from '../dates/localDate';
@@ -14,8 +15,6 @@ export function formatByline({ publishedAt }: NewsItem): string {
 export function formatLastUpdate(updatedAt: string, today: IsoDate): string {
   const instant = new Date(updatedAt);
   const date = toLocalDate(instant);
-  const time = [instant.getHours(), instant.getMinutes()]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
+  const time = toClockTime(instant);
   return t('news.lastUpdated', { day: date === today ? t('time.today') : formatDate(date), time });
 }

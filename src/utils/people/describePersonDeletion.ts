@@ -1,3 +1,4 @@
+import { formatBulletList } from '../i18n/formatBulletList';
 import { t } from '../i18n/i18n';
 import type { Profile } from './profile';
 
@@ -11,8 +12,8 @@ export function describePersonDeletion({ permits, trips, documents, letters }: P
     ownTripCount > 0 && t('people.delete.trips', { count: ownTripCount }),
     documents.length > 0 && t('people.delete.documents', { count: documents.length }),
     letters.length > 0 && t('people.delete.letters', { count: letters.length }),
-  ].filter(Boolean);
-  const lines = [t('people.delete.introduction'), ...deletedItems.map((item) => `•  ${item}`)];
+  ].filter((item) => item !== false);
+  const lines = [formatBulletList(t('people.delete.introduction'), deletedItems)];
   if (sharedTripCount > 0) lines.push(t('people.delete.sharedTrips', { count: sharedTripCount }));
   return lines.join('\n');
 }

@@ -4,7 +4,7 @@ import type { CantonCode } from './cantons';
 export const MAX_PERSON_COUNT = 2;
 
 export const MARITAL_STATUSES = ['notMarried', 'married', 'registeredPartnership'] as const;
-export type MaritalStatus = (typeof MARITAL_STATUSES)[number];
+type MaritalStatus = (typeof MARITAL_STATUSES)[number];
 
 /** When and how the spouse became Swiss. `laterByDescent` includes reinstatement, SCA 21(3). */
 export const SPOUSE_CITIZENSHIP_ORIGINS = [
@@ -12,13 +12,13 @@ export const SPOUSE_CITIZENSHIP_ORIGINS = [
   'laterByDescent',
   'laterByNaturalisation',
 ] as const;
-export type SpouseCitizenshipOrigin = (typeof SPOUSE_CITIZENSHIP_ORIGINS)[number];
+type SpouseCitizenshipOrigin = (typeof SPOUSE_CITIZENSHIP_ORIGINS)[number];
 
 export const NATURALISATION_ROUTES = ['ordinary', 'simplified'] as const;
 export type NaturalisationRoute = (typeof NATURALISATION_ROUTES)[number];
 
 export const ROUTE_OVERRIDES = ['auto', ...NATURALISATION_ROUTES] as const;
-export type RouteOverride = (typeof ROUTE_OVERRIDES)[number];
+type RouteOverride = (typeof ROUTE_OVERRIDES)[number];
 
 export const DECISION_OUTCOMES = ['approved', 'refused'] as const;
 export type DecisionOutcome = (typeof DECISION_OUTCOMES)[number];
@@ -62,6 +62,20 @@ export const EMPTY_ANSWERS: PersonAnswers = {
   filedDate: null,
   filedCanton: null,
 };
+
+export function createPerson(answers: PersonAnswers, id: string, createdAt: string): Person {
+  return {
+    ...answers,
+    id,
+    routeOverride: 'auto',
+    hasEarlyCEligibility: false,
+    hasAppliedForCPermit: false,
+    confirmedYearsRoute: null,
+    decisionDate: null,
+    decisionOutcome: null,
+    createdAt,
+  };
+}
 
 export function isMarriedToSwiss(answers: PersonAnswers): boolean {
   return answers.maritalStatus === 'married' && answers.hasSwissSpouse === true;

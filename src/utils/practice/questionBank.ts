@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import type { Chapter, Question, Subchapter } from './question';
 import { QUESTION_FILES } from './questionFiles';
 
@@ -8,13 +9,7 @@ export interface QuestionBank {
 }
 
 export function groupBySubchapter(questions: readonly Question[]): Map<Subchapter, Question[]> {
-  const groups = new Map<Subchapter, Question[]>();
-  for (const question of questions) {
-    const group = groups.get(question.subchapter) ?? [];
-    group.push(question);
-    groups.set(question.subchapter, group);
-  }
-  return groups;
+  return groupBy(questions, (question) => question.subchapter);
 }
 
 /** Spreads each subchapter evenly over the result, whatever its size. */

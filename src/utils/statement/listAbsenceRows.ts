@@ -2,7 +2,7 @@ import { containsDay, countOverlapDays, getRangeBefore } from '../dates/dayRange
 import { compareDates, toIsoDate, type IsoDate } from '../dates/isoDate';
 import { isInterruption } from '../residence/absences';
 import type { Timeline } from '../residence/timeline';
-import { getTripEndDate, getTripPhase, type Trip } from '../trips/trip';
+import { getTripEndDate, listStartedTrips, type Trip } from '../trips/trip';
 
 /** One absence. Both dates are included. */
 export interface AbsenceRow {
@@ -28,9 +28,9 @@ export function listAbsenceRows(timeline: Timeline, trips: readonly Trip[]): Abs
   }));
 
   const today = toIsoDate(timeline.today);
-  const startedTrips = trips
-    .filter((trip) => getTripPhase(trip, today) !== 'planned')
-    .sort((first, second) => compareDates(first.startDate, second.startDate));
+  const startedTrips = listStartedTrips(trips, today).sort((first, second) =>
+    compareDates(first.startDate, second.startDate),
+  );
   let rowIndex = 0;
   for (const trip of startedTrips) {
     if (trip.startDate === rows[rowIndex + 1]?.startDate) rowIndex += 1;

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import { formatDate } from '../dates/formatDate';
 import { addDays, getYear, type IsoDate } from '../dates/isoDate';
 import { formatNumber } from '../i18n/formatNumber';
@@ -8,15 +9,6 @@ import { formatTripDates, getTripName } from '../trips/tripText';
 import { listAbsenceRows, type AbsenceRow } from './listAbsenceRows';
 import { markup, type Markup } from './markup';
 import type { StatementInput } from './statementInput';
-
-function groupByStartYear(rows: AbsenceRow[]): [year: number, rows: AbsenceRow[]][] {
-  const rowsByYear = new Map<number, AbsenceRow[]>();
-  for (const row of rows) {
-    const year = getYear(row.startDate);
-    rowsByYear.set(year, [...(rowsByYear.get(year) ?? []), row]);
-  }
-  return [...rowsByYear];
-}
 
 function renderTrip(trip: Trip, row: AbsenceRow): Markup {
   const name = getTripName(trip);
@@ -83,11 +75,12 @@ export function renderAbsences({
   if (rows.length === 0) {
     return markup`<section class="unbroken">${heading}<p>${t('statement.absences.empty')}</p></section>`;
   }
+  const rowsByYear = groupBy(rows, (row) => getYear(row.startDate));
   return markup`
     <section class="unbroken">
       ${heading}
       <p class="footnote">${t('statement.absences.note')}</p>
-      ${groupByStartYear(rows).map(([year, yearRows]) => renderYear(year, yearRows, today))}
+      ${[...rowsByYear].map(([year, yearRows]) => renderYear(year, yearRows, today))}
       <p class="total">
         <span>${t('statement.absences.total')}</span>
         <b>${formatNumber(residence.counts.abroadDays)}</b>

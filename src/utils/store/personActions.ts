@@ -3,7 +3,7 @@ import { deletePersonRow, insertPersonRow, updatePersonRow } from '../database/q
 import { upsertPermitRow } from '../database/queries/permits';
 import { deleteTripRowsWithoutParticipants, upsertTripRows } from '../database/queries/trips';
 import { listDraftPermits, type OnboardingDraft } from '../onboarding/onboardingDraft';
-import type { Person } from '../people/person';
+import { createPerson, type Person } from '../people/person';
 import { deleteUnreferencedFiles } from './fileActions';
 import { createPermit } from './permitActions';
 import { loadRecords } from './records';
@@ -13,17 +13,7 @@ import { updateViewPreferences } from './viewPreferences';
 /** Stores the person with their permits and absences, and selects them. */
 export function addPerson(runtime: Runtime, draft: OnboardingDraft): Person {
   const { services, database, store } = runtime;
-  const person: Person = {
-    ...draft.answers,
-    id: services.createId(),
-    routeOverride: 'auto',
-    hasEarlyCEligibility: false,
-    hasAppliedForCPermit: false,
-    confirmedYearsRoute: null,
-    decisionDate: null,
-    decisionOutcome: null,
-    createdAt: services.getNow().toISOString(),
-  };
+  const person = createPerson(draft.answers, services.createId(), services.getNow().toISOString());
   database.transaction((transaction) => {
     insertPersonRow(transaction, person);
     for (const input of listDraftPermits(draft)) {

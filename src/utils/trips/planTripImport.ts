@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import type { Trip } from './trip';
 import type { CsvTrip } from './tripsCsv';
 
@@ -9,16 +10,6 @@ export interface TripImportPlan {
   storedTrips: CsvTrip[];
   /** Equal to an earlier row. */
   repeatedTrips: CsvTrip[];
-}
-
-function groupByStartDate(trips: readonly Trip[]): Map<string, Trip[]> {
-  const tripsByStartDate = new Map<string, Trip[]>();
-  for (const trip of trips) {
-    const group = tripsByStartDate.get(trip.startDate) ?? [];
-    group.push(trip);
-    tripsByStartDate.set(trip.startDate, group);
-  }
-  return tripsByStartDate;
 }
 
 /**
@@ -37,9 +28,10 @@ export function planTripImport(
     storedTrips: [],
     repeatedTrips: [],
   };
-  const tripsByStartDate = groupByStartDate(
-    existingTrips.filter((trip) => trip.participantIds.some((id) => participantIds.includes(id))),
+  const participantTrips = existingTrips.filter((trip) =>
+    trip.participantIds.some((id) => participantIds.includes(id)),
   );
+  const tripsByStartDate = groupBy(participantTrips, (trip) => trip.startDate);
   const rowKeys = new Set<string>();
   const sharedTripIds = new Set<string>();
 

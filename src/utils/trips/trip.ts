@@ -33,3 +33,7 @@ export function getTripPhase(trip: TripFacts, today: IsoDate): TripPhase {
   if (trip.startDate > today) return 'planned';
   return getTripEndDate(trip, today) < today ? 'past' : 'underWay';
 }
+
+export function listStartedTrips<T extends TripFacts>(trips: readonly T[], today: IsoDate): T[] {
+  return trips.filter((trip) => trip.startDate <= today);
+}

@@ -1,7 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { createFilingAnswerSchema } from '../../../utils/people/answerSchemas';
-import { listCantonOptions } from '../../people/cantonOptions';
+import { FilingFields } from '../../filing/FilingFields';
 import { useToday } from '../../runtime/useRuntime';
 import { RowGroup } from '../../ui/Card';
 import { useAppForm } from '../../ui/form/useAppForm';
@@ -31,17 +31,10 @@ export function FilingQuestion({ answers, onAnswer }: AnswerQuestionProps) {
       </form.AppField>
       {hasFiled && (
         <RowGroup>
-          <form.AppField name="filedDate">
-            {(field) => <field.DateField label={t('onboarding.filing.dateLabel')} />}
-          </form.AppField>
-          <form.AppField name="filedCanton">
-            {(field) => (
-              <field.SelectField
-                label={t('onboarding.canton.label')}
-                options={listCantonOptions()}
-              />
-            )}
-          </form.AppField>
+          <FilingFields
+            form={form}
+            fields={{ filedDate: 'filedDate', filedCanton: 'filedCanton' }}
+          />
         </RowGroup>
       )}
     </QuestionLayout>

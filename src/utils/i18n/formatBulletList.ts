@@ -1,0 +1,3 @@
+export function formatBulletList(introduction: string, items: string[]): string {
+  return [introduction, ...items.map((item) => `•  ${item}`)].join('\n');
+}

@@ -1,6 +1,6 @@
 import type { FeedName } from '../../src/utils/news/requestFeed';
 
-export interface FixtureItem {
+interface FixtureItem {
   guid: string;
   /** XML-escaped. */
   title: string;

@@ -2,7 +2,7 @@ import { type Calendar, type Day, RECENT_WINDOW_DAYS } from './calendar';
 import { addYears } from './epochDays';
 
 /** Unrounded weighted sums over the days before one calendar day. */
-export interface RunningSums {
+interface RunningSums {
   totalDays: number;
   undoubledDays: number;
   recentDays: number;

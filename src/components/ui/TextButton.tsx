@@ -1,18 +1,15 @@
-import type { ColorName } from '../../utils/theme/colors';
 import type { ButtonAction } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface TextButtonProps extends ButtonAction {
-  color?: ColorName;
   align?: 'center' | 'right';
-  role?: 'button' | 'link';
 }
 
-export function TextButton({ label, onPress, color = 'accent', align, role }: TextButtonProps) {
+export function TextButton({ label, onPress, align }: TextButtonProps) {
   return (
-    <Touchable role={role} onPress={() => onPress()}>
-      <Text preset="secondaryStrong" color={color} align={align}>
+    <Touchable onPress={() => onPress()}>
+      <Text preset="secondaryStrong" color="accent" align={align}>
         {label}
       </Text>
     </Touchable>

@@ -9,7 +9,7 @@ export const RECORD_FAULTS = [
 ] as const;
 export type RecordFault = (typeof RECORD_FAULTS)[number];
 
-export type RestoreErrorReason =
+type RestoreErrorReason =
   | RecordFault
   | 'invalidValue'
   | 'unreadable'

@@ -7,7 +7,7 @@ import type { ResidenceAssessment } from './assessResidence';
 // SCA 21(1)(a)
 const REQUIRED_MARRIAGE_YEARS = 3;
 
-export type RouteReason =
+type RouteReason =
   | 'marriageUnanswered'
   | 'weddingUnanswered'
   | 'noSwissSpouse'

@@ -6,7 +6,7 @@ import type { ResidenceAssessment } from './assessResidence';
 import type { RouteProgress } from './routeProgress';
 
 /** Where the residence years stand and what lies ahead, in the user's words. */
-export interface Outlook {
+interface Outlook {
   title: string;
   lines: string[];
   /** What the statutory projection adds, if anything. */

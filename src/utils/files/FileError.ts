@@ -1,4 +1,4 @@
-export type FileErrorReason =
+type FileErrorReason =
   | 'cameraDenied'
   | 'cameraUnavailable'
   | 'tooLarge'

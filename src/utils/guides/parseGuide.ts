@@ -6,7 +6,7 @@ const GUIDE_PATTERN =
   /^# (.+)\n\nChecked on (\d{4}-\d\d-\d\d)\n\n((?:- .+\n){3})\n([\s\S]+)\n## Sources\n\n([\s\S]+)$/;
 const SOURCE_PATTERN = /^(?:\[(.+)\]\((https:\S+)\)|([^:[]+)): (.+)$/;
 
-export interface GuideSource {
+interface GuideSource {
   title: string;
   detail: string;
   /** Null for a document without a verified address. */

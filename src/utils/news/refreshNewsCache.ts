@@ -8,7 +8,7 @@ import type { FeedName } from './requestFeed';
 
 type RefreshServices = Pick<Services, 'isOnline' | 'fetchFeed' | 'getNow'>;
 
-export interface RefreshResult {
+interface RefreshResult {
   outcome: RefreshOutcome;
   /** The items that this refresh added, newest first. Empty on the first successful refresh. */
   newItems: NewsItem[];

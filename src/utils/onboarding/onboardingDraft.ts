@@ -18,7 +18,7 @@ export const EMPTY_DRAFT: OnboardingDraft = {
   longAbsences: [],
 };
 
-export const ONBOARDING_STEPS = [
+const ONBOARDING_STEPS = [
   'name',
   'arrival',
   'permit',

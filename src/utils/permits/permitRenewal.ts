@@ -7,8 +7,7 @@ const DEADLINE_DAYS = 14;
 
 const NOTICE_DAYS = 14;
 
-export type RenewalState =
-  'beforeWindow' | 'windowOpen' | 'deadlinePassed' | 'expired' | 'renewalFiled';
+type RenewalState = 'beforeWindow' | 'windowOpen' | 'deadlinePassed' | 'expired' | 'renewalFiled';
 
 export interface RenewalWindow {
   openingDate: IsoDate;

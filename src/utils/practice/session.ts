@@ -3,7 +3,7 @@ import type { Chapter, Question } from './question';
 export type SessionSource =
   { kind: 'daily' } | { kind: 'mistakes' } | { kind: 'drill'; chapter: Chapter };
 
-export interface SessionItem {
+interface SessionItem {
   question: Question;
   /** Null until the question is answered. */
   isCorrect: boolean | null;

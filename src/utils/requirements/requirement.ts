@@ -1,4 +1,4 @@
-export const COMPUTED_REQUIREMENT_KINDS = ['residence', 'cPermit', 'marriage'] as const;
+const COMPUTED_REQUIREMENT_KINDS = ['residence', 'cPermit', 'marriage'] as const;
 
 export const MARKED_REQUIREMENT_KINDS = [
   'languageSpoken',
@@ -14,7 +14,7 @@ export const REQUIREMENT_KINDS = [
   ...MARKED_REQUIREMENT_KINDS,
 ] as const;
 
-export type MarkedRequirementKind = (typeof MARKED_REQUIREMENT_KINDS)[number];
+type MarkedRequirementKind = (typeof MARKED_REQUIREMENT_KINDS)[number];
 export type RequirementKind = (typeof REQUIREMENT_KINDS)[number];
 
 export const MARK_STATUSES = ['unknown', 'notMet', 'met'] as const;

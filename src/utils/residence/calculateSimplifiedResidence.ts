@@ -8,7 +8,7 @@ import {
 } from './thresholds';
 import type { Segment, Timeline } from './timeline';
 
-export interface SimplifiedResidence {
+interface SimplifiedResidence {
   /** Calendar days since arrival, the last interruption or the last day of weight 0. */
   unbrokenDays: number;
   hasRequiredDays: boolean;

@@ -6,7 +6,7 @@ import type { PrintServices } from './printServices';
 import type { WidgetServices } from './widgetServices';
 
 /** View preferences. Records belong in the database, which is backed up. */
-export interface Preferences {
+interface Preferences {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   clear: () => Promise<void>;

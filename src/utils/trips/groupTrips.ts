@@ -1,7 +1,7 @@
 import { compareDates, getYear, type IsoDate } from '../dates/isoDate';
 import { getTripPhase, type Trip } from './trip';
 
-export interface TripGroup {
+interface TripGroup {
   /** The year in which its past trips started, or the phase of its other trips. */
   heading: 'underWay' | 'planned' | number;
   trips: Trip[];

@@ -22,7 +22,7 @@ export interface ResidenceEffect {
   after: ResidenceFigures;
 }
 
-export interface TripPreview {
+interface TripPreview {
   /** The length of the draft merged with the trips that it overlaps or adjoins. */
   absenceDays: number;
   limitDays: number;

@@ -9,8 +9,7 @@ import { parseTripsCsv } from './parseTripsCsv';
 import { readTripCells } from './readTripCells';
 import { isTableError, MAX_CSV_BYTES, type ParsedTrips, type TableErrorCode } from './tripsCsv';
 
-export type RefusalReason =
-  Exclude<TableErrorCode, 'ambiguousDateOrder'> | 'notUtf8' | 'unreadable';
+type RefusalReason = Exclude<TableErrorCode, 'ambiguousDateOrder'> | 'notUtf8' | 'unreadable';
 
 export type TripSource =
   | { status: 'parsed'; parsed: ParsedTrips }

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { useRunAction, type Action } from '../../runtime/useRunAction';
 
 interface SaveOptions {
-  errorMessage?: string;
   /** Defaults to going back. */
   close?: () => void;
 }
@@ -19,13 +18,10 @@ export function useFormExit(): FormExit {
   const runAction = useRunAction();
   const statusRef = useRef<'editing' | 'saving' | 'saved'>('editing');
 
-  async function saveAndClose(
-    action: Action,
-    { errorMessage, close = navigation.goBack }: SaveOptions = {},
-  ) {
+  async function saveAndClose(action: Action, { close = navigation.goBack }: SaveOptions = {}) {
     if (statusRef.current !== 'editing') return;
     statusRef.current = 'saving';
-    const hasSucceeded = await runAction(action, errorMessage);
+    const hasSucceeded = await runAction(action);
     statusRef.current = hasSucceeded ? 'saved' : 'editing';
     if (hasSucceeded && navigation.isFocused()) close();
   }

@@ -1,7 +1,7 @@
 import type { AppDatabase } from '../database';
 import { dismissedSteps } from '../schema/people';
 
-export type DismissedStep = typeof dismissedSteps.$inferSelect;
+type DismissedStep = typeof dismissedSteps.$inferSelect;
 
 export function selectDismissedStepRows(database: AppDatabase): DismissedStep[] {
   return database.select().from(dismissedSteps).all();

@@ -3,7 +3,7 @@ import type { NewsItem } from '../../news/newsItem';
 import type { AppDatabase } from '../database';
 import { newsItems, newsRefresh } from '../schema/news';
 
-export interface NewsCache {
+interface NewsCache {
   /** Newest first. */
   newsItems: NewsItem[];
   /** Null before the first successful refresh. */

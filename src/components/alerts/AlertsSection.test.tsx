@@ -36,6 +36,12 @@ describe('with permission', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/We couldn’t update your alerts/);
   });
 
+  test('a notifier failure keeps the scheduled alerts', async () => {
+    const expectedAlerts = services.notifier.listAlerts();
+    await failOneSync();
+    expect(services.notifier.listAlerts()).toEqual(expectedAlerts);
+  });
+
   test('a successful retry removes the failure notice', async () => {
     await failOneSync();
     await pressButton('Try again');

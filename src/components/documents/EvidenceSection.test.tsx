@@ -108,6 +108,20 @@ describe('attaching to an unmarked requirement', () => {
     expect(services.storedBytesById.size).toBe(0);
   });
 
+  test('a failed file write is reported and attaches nothing', async () => {
+    services.fileStore.writeFile.mockRejectedValueOnce(new Error('EIO'));
+    await pickFile(services);
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t save this/);
+    expect(screen.getByText('Nothing attached yet')).toBeOnTheScreen();
+  });
+
+  test('a key that cannot be stored is reported and leaves no file', async () => {
+    services.keyStore.setKey.mockRejectedValueOnce(new Error('Keychain unavailable'));
+    await pickFile(services);
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t save this/);
+    expect(services.storedBytesById.size).toBe(0);
+  });
+
   test('a locked phone does not cause a new key', async () => {
     services.setPhoneLocked(true);
     await pickFile(services);

@@ -64,3 +64,14 @@ test('a photo that fails to save stays in the form', async () => {
   await pressButton('Save');
   expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
 });
+
+test('a failed replacement keeps the stored photo', async () => {
+  await pickPhoto();
+  await pressButton('Save');
+  const expectedFiles = [...services.storedBytesById];
+  services.fileStore.writeFile.mockRejectedValueOnce(new Error('EIO'));
+  await pressButton('Add your name');
+  await pickFile(services, SAMPLE_IMAGE, 'Photos');
+  await pressButton('Save');
+  expect([...services.storedBytesById]).toEqual(expectedFiles);
+});

@@ -17,6 +17,7 @@ const SCENARIOS: Record<string, Scenario> = {
   ...newsScenarios,
   ...alertScenarios,
   longHistory: addLongHistory,
+  tenfoldHistory: (runtime) => addLongHistory(runtime, 10),
 };
 
 export function getScenario(name: string): Scenario {

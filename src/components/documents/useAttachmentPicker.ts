@@ -28,7 +28,8 @@ export function useAttachmentPicker(
       body: t('documents.errors.cameraDenied'),
       confirmLabel: t('documents.cameraDenied.confirm'),
       confirmVariant: 'primary',
-      onConfirm: () => runAction(({ services }) => services.openSettings()),
+      onConfirm: () =>
+        runAction(({ services }) => services.openSettings(), t('alerts.openSettingsFailed')),
     });
   }
 

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../utils/theme/colors';
 import { useColors } from './useColors';
@@ -10,11 +11,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -1,15 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
-import type { BaseSQLiteDatabase, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { BaseSQLiteDatabase, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import migrations from './migrations/migrations';
 
 /** The driver is synchronous: an `async` transaction callback would commit at its first `await`. */
 export type AppDatabase = BaseSQLiteDatabase<'sync', unknown>;
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-
-// SQLite accepts 32,766 parameters per statement, so a batch may have up to 65 columns.
-const INSERT_BATCH_SIZE = 500;
 
 export async function migrateDatabase(database: AppDatabase): Promise<void> {
   // A migration that rebuilds a table would cascade its deletes while foreign_keys is on.
@@ -18,16 +15,17 @@ export async function migrateDatabase(database: AppDatabase): Promise<void> {
   database.run(sql`PRAGMA foreign_keys = ON`);
 }
 
-/** Runs one statement per `INSERT_BATCH_SIZE` rows, so `transaction` must be open. */
+/** Passes all rows as one JSON parameter, which is much faster than a parameter for each value. */
 export function insertRows<Table extends SQLiteTable>(
-  transaction: AppDatabase,
+  database: AppDatabase,
   table: Table,
-  rows: SQLiteInsertValue<Table>[],
+  rows: Table['$inferSelect'][],
 ): void {
-  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(index, index + INSERT_BATCH_SIZE);
-    transaction.insert(table).values(batch).run();
-  }
+  const values = Object.keys(getTableColumns(table)).map((key) => sql`value ->> ${key}`);
+  database
+    .insert(table)
+    .select(sql`SELECT ${sql.join(values, sql`, `)} FROM json_each(${JSON.stringify(rows)})`)
+    .run();
 }
 
 /** Excludes SQLite's own tables and the record of applied migrations. */

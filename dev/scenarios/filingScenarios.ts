@@ -3,7 +3,7 @@ import { saveLetter } from '../../src/utils/store/letterActions';
 import { updatePerson } from '../../src/utils/store/personActions';
 import type { Runtime } from '../../src/utils/store/runtime';
 import { COMPLETE_PERSON } from './residenceScenarios';
-import { addSamplePerson, type SamplePerson } from './scenario';
+import { addSamplePerson, defineScenario, type SamplePerson } from './scenario';
 
 const APPLICANT: SamplePerson = {
   ...COMPLETE_PERSON,
@@ -35,6 +35,7 @@ export const filingScenarios = {
       });
     }
   },
+  filedWithoutLetters: defineScenario(APPLICANT),
   approved: (runtime: Runtime) => addDecidedApplicant(runtime, 'approved'),
   refused: (runtime: Runtime) => addDecidedApplicant(runtime, 'refused'),
 };

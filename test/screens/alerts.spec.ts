@@ -6,7 +6,7 @@ const FILING_URL = '/filing?scenario=filed';
 
 captureScreen('alerts-off', '/you?scenario=counting');
 captureScreen('alerts-on', ALERTS_URL);
-captureScreen('alerts-time', ALERTS_URL, (page) => pressButton(page, 'Reminder time'));
+captureScreen('alerts-time', ALERTS_URL, (page) => pressButton(page, 'Practice time'));
 
 captureScreen('alerts-denied', '/you?scenario=counting&notifications=denied', async (page) => {
   await page.getByRole('switch', { name: 'Today’s five' }).click();

@@ -3,7 +3,7 @@ import { captureScreen } from './captureScreen';
 
 const FILING_URL = '/filing?scenario=filed';
 
-for (const scenario of ['filed', 'approved', 'refused']) {
+for (const scenario of ['filed', 'filedWithoutLetters', 'approved', 'refused']) {
   captureScreen(`dashboard-${scenario}`, `/?scenario=${scenario}`);
 }
 

@@ -6,6 +6,8 @@ import { captureScreen } from './captureScreen';
 async function enlargeText(page) {
   await page.evaluate(() => {
     for (const element of document.querySelectorAll('[dir="auto"]')) {
+      // Tab labels and the person switcher do not follow the setting.
+      if (element.closest('[role="tab"], [aria-label$="Switch person"]')) continue;
       const style = getComputedStyle(element);
       const [fontSize, lineHeight] = [style.fontSize, style.lineHeight].map(parseFloat);
       const scale = fontSize > 16 ? 1.5 : 2;

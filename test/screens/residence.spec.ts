@@ -43,7 +43,7 @@ captureScreen('permit-form-error', '/permits?scenario=counting', async (page) =>
 });
 
 captureScreen('permit-renewal', '/permits?scenario=counting', (page) =>
-  pressButton(page, 'Renewed'),
+  pressButton(page, 'It was renewed'),
 );
 captureScreen('answers', '/answers?scenario=counting');
 captureScreen('answers-edit', '/answers?scenario=counting', (page) =>

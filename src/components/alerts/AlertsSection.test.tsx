@@ -18,7 +18,7 @@ describe('with permission', () => {
   }
 
   test('a new reminder time moves the reminder', async () => {
-    await pressButton('Reminder time: 19:00');
+    await pressButton('Practice time: 19:00');
     fireEvent.changeText(screen.getByLabelText('Time picker'), '20:30');
     await waitForAlertSync();
     expect(getAlert(services, 'Me: Today’s five').triggerAt).toEqual(new Date('2027-01-09T20:30'));

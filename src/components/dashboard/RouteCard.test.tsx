@@ -7,7 +7,7 @@ test.each([
   ['counting', 'By law it may be as soon as 1 Mar 2030.'],
   ['lPermit', 'Time on an L permit doesn’t count'],
   ['fPermit', 'Time on an F permit counts half'],
-  ['interrupted', 'By law, don’t file before 2 Nov 2027 (a projection).'],
+  ['interrupted', 'You also need a C permit. You can usually ask from 1 Nov 2029.'],
   ['livingAbroad', 'Your residence is interrupted'],
   ['livingAbroad', 'Your three of the last five years hold only until 1 Dec 2028.'],
   ['withoutCPermit', 'You can file on this route once you hold a C permit.'],

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   header: { marginTop: -spacing.md, marginBottom: -spacing.lg, zIndex: 1 },
   link: { flexShrink: 1 },
   missingArrivalTitle: { paddingTop: spacing.xs, paddingRight: spacing.xl },
-  outlook: { gap: 1 },
+  outlook: { gap: 3 },
 });

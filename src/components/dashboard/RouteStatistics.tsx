@@ -61,7 +61,7 @@ export function RouteStatistics({
 
   return (
     <>
-      <Row justify="space-between" wrap>
+      <Row justify="space-between" wrap style={styles.firstRow}>
         {total}
         {recent}
         <Statistic
@@ -87,4 +87,7 @@ export function RouteStatistics({
   );
 }
 
-const styles = StyleSheet.create({ secondRow: { columnGap: spacing.xl } });
+const styles = StyleSheet.create({
+  firstRow: { rowGap: spacing.md },
+  secondRow: { rowGap: spacing.md, columnGap: spacing.xl },
+});

@@ -51,7 +51,7 @@ function CPermitState() {
       <StateRow
         icon={BadgeCheck}
         tone={tone}
-        title={t('heldTitle')}
+        title={t(permit.mayHaveLapsed ? 'unconfirmedTitle' : 'heldTitle')}
         subtitle={t('heldBody', { date: permit.current.startDate })}
       />
     );

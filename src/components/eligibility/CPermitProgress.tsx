@@ -30,14 +30,17 @@ export function CPermitProgress({
     requestDate <= today
       ? t('eligibility.cPermit.canAsk')
       : t('eligibility.cPermit.askFrom', { date: requestDate });
-  const isWaitingForUnbrokenYears = countedMonths >= requiredYears * 12 && requestDate > today;
+  const hasRequiredYears = countedMonths >= requiredYears * 12;
+  const isWaitingForUnbrokenYears = hasRequiredYears && requestDate > today;
 
   return (
     <Column gap="sm">
       <Figure
         preset="subtitle"
         value={duration}
-        unit={t('eligibility.cPermit.ofYears', { count: requiredYears })}
+        unit={t(`eligibility.cPermit.${hasRequiredYears ? 'yearsNeeded' : 'ofYears'}`, {
+          count: requiredYears,
+        })}
       />
       <Row
         gap="xs"

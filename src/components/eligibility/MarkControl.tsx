@@ -32,7 +32,8 @@ export function MarkControl({ value, onChange }: MarkControlProps) {
       {MARK_STATUSES.map((status) => {
         const { icon, tone } = STATUS_APPEARANCES[status];
         const isSelected = status === value;
-        const color = isSelected ? TONES[tone].foreground : 'textMuted';
+        const selectedColor = tone === 'muted' ? 'text' : TONES[tone].foreground;
+        const color = isSelected ? selectedColor : 'textMuted';
         return (
           <Touchable
             key={status}
@@ -42,7 +43,7 @@ export function MarkControl({ value, onChange }: MarkControlProps) {
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <Row gap="xs" justify="center">
-              <Icon icon={icon} size={16} color={color} />
+              {isSelected && <Icon icon={icon} size={16} color={color} />}
               <Text preset="secondaryStrong" color={color}>
                 {t(`status.${status}`)}
               </Text>

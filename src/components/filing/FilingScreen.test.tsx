@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 
 async function enterApproval(date) {
-  await pressButton('Decision received');
+  await pressButton('Decision received?');
   await chooseOption('Approved');
   await enterDate('Decided on', date);
   await pressButton('Save');

@@ -87,7 +87,7 @@ export function FilingScreen({ navigation }: ScreenProps<'Filing'>) {
             title={t(
               decisionOutcome
                 ? `filing.decision.outcomes.${decisionOutcome}`
-                : 'filing.decision.title',
+                : 'filing.decision.pendingTitle',
             )}
             subtitle={decisionDate ? formatDate(decisionDate) : t('filing.decision.prompt')}
             leading={

@@ -39,6 +39,7 @@ export function LetterList({ maxLetterCount, children }: LetterListProps) {
           <ListRow
             key={letter.id}
             title={letter.summary}
+            maxTitleLines={3}
             subtitle={describeReplyState(letter, today)}
             leading={
               <DateTile

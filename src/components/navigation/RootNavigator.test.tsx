@@ -102,7 +102,7 @@ describe('a screen that a news alert covers', () => {
   test('closes its sheet', async () => {
     const { services } = await renderApp({ scenario });
     await openTab('You');
-    await pressButton(/^Export/);
+    await pressButton(/^Export your records/);
     await tapAlert(services, NEWS_ALERT);
     expect(screen.getByLabelText('Web page')).toBeOnTheScreen();
   });

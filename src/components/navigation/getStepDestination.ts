@@ -7,6 +7,8 @@ export function getStepDestination(step: NextStep): Destination {
     case 'replyToLetter':
     case 'readyToFile':
       return { name: 'Filing' };
+    case 'checkAppealDeadline':
+      return { name: 'LetterForm' };
     case 'applyForPassport':
       return { name: 'Passport' };
     case 'returnInTime':

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../utils/theme/metrics';
+import { HEADER_HEIGHT, spacing } from '../../utils/theme/metrics';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -45,5 +45,5 @@ export function OnboardingHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingLeft: spacing.sm, paddingRight: spacing.lg },
+  header: { minHeight: HEADER_HEIGHT, paddingLeft: spacing.sm, paddingRight: spacing.lg },
 });

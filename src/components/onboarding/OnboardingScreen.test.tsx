@@ -55,7 +55,7 @@ test('a birth date doubles the years before 18', async () => {
 
 test('a move away is subtracted', async () => {
   await answerArrival('2011-02-01');
-  await skipQuestions('Have you been away for long since then?');
+  await skipQuestions('Have you been away for long since you arrived?');
   await chooseOption('Yes, I moved away or stayed away');
   await enterDate('First day away', '2014-10-01');
   await enterDate('Last day away', '2020-04-30');
@@ -67,7 +67,7 @@ test('a move away is subtracted', async () => {
 });
 
 test('an incomplete stay abroad no longer blocks after the answer changes to no', async () => {
-  await skipQuestions('Have you been away for long since then?');
+  await skipQuestions('Have you been away for long since you arrived?');
   await chooseOption('Yes, I moved away or stayed away');
   await pressButton('Continue');
   await chooseOption('No, only shorter trips');

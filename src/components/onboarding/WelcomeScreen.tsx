@@ -15,6 +15,7 @@ import { Column, Row } from '../ui/Layout';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { useIsNarrow } from '../ui/useAvailableWidth';
 import { createThemedStyles } from '../ui/useColors';
 
 const FEATURES = [
@@ -27,6 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const isFocused = useIsFocused();
 
   return (
@@ -40,7 +42,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             {t('common.appName')}
           </Text>
         </Row>
-        <Text preset="headline" color="onHero" role="heading">
+        <Text preset={isNarrow ? 'title' : 'headline'} color="onHero" role="heading">
           {t('welcome.headline')}
         </Text>
       </View>

@@ -83,8 +83,8 @@ test('an expired B permit points to the migration office', async () => {
 describe('after a filed renewal is granted', () => {
   beforeEach(async () => {
     await openPermits([['B', '2020-01-01', '2027-02-28']]);
-    await pressButton('Renewal filed');
-    await pressButton('Renewed');
+    await pressButton('I filed to renew');
+    await pressButton('It was renewed');
     await enterDate('Valid until', '2028-02-29');
     await pressButton('Save');
   });

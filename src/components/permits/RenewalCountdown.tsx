@@ -7,12 +7,13 @@ import { countDaysBetween } from '../../utils/dates/isoDate';
 import type { PermitRenewal } from '../../utils/permits/permitRenewal';
 import { updatePermit } from '../../utils/store/permitActions';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useEligibility } from '../people/useEligibility';
 import { useRunAction } from '../runtime/useRunAction';
-import { useToday } from '../runtime/useRuntime';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { RenewalDates } from './RenewalDates';
 
@@ -22,7 +23,8 @@ interface RenewalProps {
 
 function RenewalChip({ renewal: { state, window, isDue } }: RenewalProps) {
   const { t } = useTranslation();
-  const today = useToday();
+  const { permit, today } = useEligibility();
+  if (permit.mayHaveLapsed && !isDue) return <StatusChip status="unknown" />;
   if (state === 'renewalFiled')
     return <Chip tone="info" icon={Hourglass} label={t('permits.renewal.renewalFiled')} />;
   if (state === 'expired' || state === 'deadlinePassed') {

@@ -68,7 +68,7 @@ test.each([
   [2, 'Swiss civics · 3 questions left'],
   [5, 'Today’s five are done'],
 ])('after %i answers, the Dashboard says "%s"', async (answerCount, expected) => {
-  await renderPractice(filingScenarios.refused);
+  await renderPractice(filingScenarios.filedWithoutLetters);
   await answerDailyQuestions(Array(answerCount).fill(true));
   await openTab('Dashboard');
   expect(screen.getByText(expected)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../utils/theme/metrics';
+import { HEADER_HEIGHT, spacing } from '../../utils/theme/metrics';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useHeaderName } from '../people/useCurrentPerson';
 import { IconButton } from '../ui/IconButton';
@@ -41,6 +41,6 @@ export function SessionHeader({ questionNumber, questionCount }: SessionHeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingLeft: spacing.sm, paddingRight: spacing.lg },
+  header: { minHeight: HEADER_HEIGHT, paddingLeft: spacing.sm, paddingRight: spacing.lg },
   position: { marginLeft: spacing.xs, fontVariant: ['tabular-nums'] },
 });

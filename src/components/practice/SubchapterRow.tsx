@@ -18,9 +18,9 @@ export function SubchapterRow({
   const name = t(`practice.subchapters.${subchapter}`);
   return (
     <Column gap="sm" accessible style={styles.row}>
-      <Row justify="space-between" align="baseline" wrap>
+      <Row justify="space-between" align="baseline">
         <Text preset="bodyMedium">{name}</Text>
-        <MutedText>
+        <MutedText style={styles.count}>
           {t('practice.countOfTotal', {
             value: mastery.masteredCount,
             total: mastery.questionCount,
@@ -36,4 +36,7 @@ export function SubchapterRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: spacing.md, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+  count: { flexShrink: 0 },
+});

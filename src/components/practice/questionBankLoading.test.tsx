@@ -11,7 +11,7 @@ jest.mock('../../../assets/questions/politics/courts.json', () => {
 });
 
 test('question files are first evaluated when Practice opens', async () => {
-  await renderApp({ scenario: filingScenarios.refused });
+  await renderApp({ scenario: filingScenarios.filedWithoutLetters });
   expect(screen.getByText('Swiss civics · 5 questions left')).toBeOnTheScreen();
   expect(mockRecordEvaluation).not.toHaveBeenCalled();
 

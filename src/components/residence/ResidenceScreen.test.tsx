@@ -17,7 +17,7 @@ test('the sum leads from the days since arrival to the headline figure', async (
 
 test('a threshold shows the days that are missing', async () => {
   await openResidenceScreen(residenceScenarios.counting);
-  expect(screen.getByText('1,332 days to go')).toBeOnTheScreen();
+  expect(screen.getByText('1,332 days short')).toBeOnTheScreen();
 });
 
 test('assumed days are named', async () => {

@@ -43,6 +43,7 @@ function CsvTripRow({ trip, tone }: { trip: CsvTrip; tone: Tone }) {
   return (
     <ListRow
       title={getTripName(trip)}
+      maxTitleLines={2}
       subtitle={joinDetails(
         formatTripDates(trip),
         kind !== 'visit' && t(`trips.kinds.${kind}.label`),

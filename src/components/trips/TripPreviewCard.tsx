@@ -81,6 +81,9 @@ export function TripPreviewCard({ person, draft, editedTripId }: TripPreviewCard
           {...describeTripWarning(warning, phase === 'planned', today)}
         />
       ))}
+      {effect && editedTripId !== undefined && (
+        <MutedText>{t('trips.preview.comparison')}</MutedText>
+      )}
       {effect ? (
         <ResidenceEffectRows
           effect={effect}

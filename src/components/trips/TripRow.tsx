@@ -43,8 +43,10 @@ export function TripRow({ trip, eligibility }: { trip: Trip; eligibility: Eligib
   return (
     <ListRow
       title={getTripName(trip)}
+      maxTitleLines={2}
       subtitle={joinDetails(
         dateText,
+        !trip.endDate && t('trips.includesToday'),
         trip.participantIds.length > 1 && t('trips.shared'),
         phase === 'planned' && t('trips.notCounted'),
         phase === 'past' && !absence && t('trips.beforeArrival'),

@@ -63,5 +63,11 @@ export function Button({
 
 const styles = StyleSheet.create({
   regular: { padding: spacing.lg, borderRadius: radius.button },
-  compact: { flexGrow: 1, maxWidth: '100%', padding: spacing.md, borderRadius: radius.tile },
+  compact: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.tile,
+  },
 });

@@ -12,7 +12,7 @@ interface FigureProps {
 /** A large value followed by its unit: "2,318 of 3,650 days". */
 export function Figure({ value, unit, preset = 'title', isOnHero }: FigureProps) {
   return (
-    <Row align="baseline" wrap accessible style={{ rowGap: 0, flexShrink: 1 }}>
+    <Row align="baseline" wrap accessible style={{ flexShrink: 1 }}>
       <Text preset={preset} color={isOnHero ? 'onHero' : 'text'}>
         {value}
       </Text>

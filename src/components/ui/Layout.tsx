@@ -25,7 +25,7 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, style, ...pro
     alignItems: align,
     justifyContent: justify,
     columnGap: spacing[gap],
-    rowGap: spacing[gap] / 2,
+    rowGap: Math.min(spacing[gap], spacing.sm),
   };
   return <Column style={[rowStyle, style]} {...props} />;
 }

@@ -12,6 +12,8 @@ import { useHasLargeText } from './useAvailableWidth';
 
 interface ListRowProps {
   title: string;
+  /** Cuts a title that users can make very long. */
+  maxTitleLines?: number;
   subtitle?: ReactNode;
   subtitleColor?: ColorName;
   leading?: ReactNode;
@@ -23,6 +25,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  maxTitleLines,
   subtitle,
   subtitleColor = 'textMuted',
   leading,
@@ -36,7 +39,9 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {leading}
       <Column fill>
-        <Text preset="bodyMedium">{title}</Text>
+        <Text preset="bodyMedium" numberOfLines={maxTitleLines}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text preset="secondary" color={subtitleColor}>
             {subtitle}

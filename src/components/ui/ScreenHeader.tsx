@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../utils/theme/metrics';
+import { HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing } from '../../utils/theme/metrics';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -62,8 +62,12 @@ export function TabHeader({ title, trailing }: { title: string; trailing?: React
 }
 
 const styles = StyleSheet.create({
-  stackHeader: { minHeight: 56, paddingHorizontal: spacing.sm },
+  stackHeader: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.sm },
   trailing: { minWidth: MIN_TOUCH_SIZE },
-  tabHeader: { minHeight: 56, paddingLeft: spacing.lg + spacing.xs, paddingRight: spacing.lg },
+  tabHeader: {
+    minHeight: HEADER_HEIGHT,
+    paddingLeft: spacing.lg + spacing.xs,
+    paddingRight: spacing.lg,
+  },
   tabTitle: { flexShrink: 0 },
 });

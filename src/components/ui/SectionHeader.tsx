@@ -13,7 +13,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
     <Row justify="space-between" style={styles.header}>
-      <Text preset="heading" role="heading">
+      <Text preset="heading" role="heading" style={styles.title}>
         {title}
       </Text>
       {action && (
@@ -28,5 +28,6 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
 const styles = StyleSheet.create({
   // As tall as its action's touch target. The margin takes back the screen's gap below it.
   header: { minHeight: 44, marginBottom: -spacing.md, paddingHorizontal: spacing.xs },
+  title: { paddingVertical: spacing.sm },
   action: { maxWidth: '50%' },
 });

@@ -91,7 +91,7 @@ export function Sheet({ title, onClose, hasDraggableContent, children }: SheetPr
           <BottomSheetScrollView bounces={false}>
             <View style={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
               <Row justify="space-between" style={styles.header}>
-                <Text preset="heading" role="heading">
+                <Text preset="heading" role="heading" style={styles.title}>
                   {title}
                 </Text>
                 <IconButton
@@ -131,6 +131,7 @@ const useStyles = createThemedStyles((colors) => ({
     opacity: 0.4,
   },
   header: { paddingLeft: spacing.xs, marginRight: -spacing.sm, marginBottom: -spacing.xs },
+  title: { paddingVertical: spacing.sm },
   content: {
     alignSelf: 'center',
     width: '100%',

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, spacing } from '../../utils/theme/metrics';
+import { HEADER_HEIGHT, radius, spacing } from '../../utils/theme/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -32,7 +32,7 @@ export function Toast({ toast, onClose }: { toast: ToastMessage; onClose: () => 
   }, [toast]);
 
   return (
-    <Row gap="md" style={[styles.toast, { top: top + spacing.sm }]}>
+    <Row gap="md" style={[styles.toast, { top: top + HEADER_HEIGHT }]}>
       <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="background" />
       <Text role="alert" preset="secondaryStrong" color="background" style={styles.message}>
         {toast.message}

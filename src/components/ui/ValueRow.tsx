@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Row } from './Layout';
 import { MutedText, Text } from './Text';
 
@@ -9,9 +10,13 @@ interface ValueRowProps {
 /** A compact line of a card: a muted label and its value. */
 export function ValueRow({ label, value }: ValueRowProps) {
   return (
-    <Row justify="space-between" wrap accessible>
+    <Row justify="space-between" wrap accessible style={styles.row}>
       <MutedText>{label}</MutedText>
-      <Text preset="secondaryStrong">{value}</Text>
+      <Text preset="secondaryStrong" align="right" style={styles.value}>
+        {value}
+      </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { rowGap: 0 }, value: { marginLeft: 'auto' } });

@@ -1,4 +1,5 @@
 import { containsDay } from '../dates/dayRange';
+import type { IsoDate } from '../dates/isoDate';
 import { t } from '../i18n/i18n';
 import type { NaturalisationRoute } from '../people/person';
 import { PERMIT_WEIGHTS, type PermitType } from '../permits/permit';
@@ -79,20 +80,14 @@ function summariseMissingYears(
   return { title: t('outlook.projected', { date }), lines: [t('outlook.projectionNote')] };
 }
 
-/** The ordinary route's other dates, where they limit when the person can file. */
-function listOrdinaryLimits({
-  cPermitCount,
+/** The date to ask for a C permit, if it comes after both projections. */
+function findLaterCPermitDate({
+  cPermitCount: { requestDate },
   counts,
-  lastRecentRuleDate,
-}: ResidenceAssessment): string[] {
-  const { requestDate } = cPermitCount;
-  const lines: string[] = [];
+}: ResidenceAssessment): IsoDate | null {
   const completionDates = [counts.projectedCompletionDate, counts.statutoryCompletionDate];
-  if (requestDate && completionDates.every((date) => date !== null && date < requestDate)) {
-    lines.push(t('outlook.cPermitLater', { date: requestDate }));
-  }
-  if (lastRecentRuleDate) lines.push(t('outlook.recentRuleEnds', { date: lastRecentRuleDate }));
-  return lines;
+  const isLater = completionDates.every((date) => date && requestDate && date < requestDate);
+  return isLater ? requestDate : null;
 }
 
 export function describeOutlook(
@@ -103,6 +98,12 @@ export function describeOutlook(
   const { title, lines } = progress.hasYears
     ? summariseCompleteYears(residence, route)
     : summariseMissingYears(residence, route);
-  if (route === 'ordinary') lines.push(...listOrdinaryLimits(residence));
-  return { title, lines, statutoryLine: describeStatutoryDate(progress) };
+  const cPermitDate = route === 'ordinary' ? findLaterCPermitDate(residence) : null;
+  if (cPermitDate) lines.push(t('outlook.cPermitLater', { date: cPermitDate }));
+  if (route === 'ordinary' && residence.lastRecentRuleDate) {
+    lines.push(t('outlook.recentRuleEnds', { date: residence.lastRecentRuleDate }));
+  }
+  // "Don't file before" would suggest filing on that date, while the C permit comes later still.
+  const isSuperseded = cPermitDate !== null && progress.statutoryOutlook?.kind === 'later';
+  return { title, lines, statutoryLine: isSuperseded ? null : describeStatutoryDate(progress) };
 }

@@ -126,3 +126,8 @@ test('gaps that decide the requirement cannot be dismissed', () => {
       .kind,
   ).toBe('fillGaps');
 });
+
+test('a refusal leads to the appeal deadline', () => {
+  const person = { filedDate: '2026-09-14', decisionOutcome: 'refused' };
+  expect(findStep({ person }).kind).toBe('checkAppealDeadline');
+});

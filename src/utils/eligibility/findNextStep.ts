@@ -19,7 +19,7 @@ type StepDetails =
   | { kind: 'confirmPermit'; lastSafeReturnDate: IsoDate | null }
   | { kind: 'addArrival' | 'addPermit' | 'addWeddingDate' }
   | { kind: 'requestCPermit' | 'checkEarlyCPermit' | 'addTrips' | 'confirmYears' }
-  | { kind: 'readyToFile' | 'applyForPassport' | 'dailyQuestions' };
+  | { kind: 'readyToFile' | 'applyForPassport' | 'checkAppealDeadline' | 'dailyQuestions' };
 
 /** A step with a `dismissalId` can be dismissed. The id is stored, so it must not change. */
 export type NextStep = StepDetails & { dismissalId?: string };
@@ -107,6 +107,11 @@ function listFilingSteps({ isReadyToFile }: Eligibility): NextStep[] {
   return isReadyToFile ? [{ kind: 'readyToFile' }] : [];
 }
 
+function listAppealSteps({ profile }: Eligibility): NextStep[] {
+  const isRefused = profile.person.decisionOutcome === 'refused';
+  return isRefused ? [{ kind: 'checkAppealDeadline', dismissalId: 'checkAppealDeadline' }] : [];
+}
+
 const RULES_BEFORE_FILING = [
   listReplySteps,
   listReturnSteps,
@@ -118,7 +123,13 @@ const RULES_BEFORE_FILING = [
   listRequirementSteps,
   listFilingSteps,
 ];
-const RULES_AFTER_FILING = [listReplySteps, listReturnSteps, listPermitSteps, listDocumentSteps];
+const RULES_AFTER_FILING = [
+  listReplySteps,
+  listAppealSteps,
+  listReturnSteps,
+  listPermitSteps,
+  listDocumentSteps,
+];
 
 function listSteps(eligibility: Eligibility): NextStep[] {
   const { filedDate, decisionOutcome } = eligibility.profile.person;

@@ -37,7 +37,9 @@ function describeResidence({ residence, route }: Eligibility): string {
 function describeCPermit({ status }: Requirement, { permit }: Eligibility): string {
   if (status === 'outsideControl') return t('eligibility.summary.applied');
   if (!permit.current) return t('eligibility.summary.noPermit');
-  if (status === 'unknown') return t('permits.lapse.title');
+  if (permit.mayHaveLapsed)
+    return t(`permits.lapse.${permit.lastSafeReturnDate ? 'avoidableTitle' : 'title'}`);
+  if (permit.isValidityInDoubt) return t('nextStep.permitExpired.title');
   return t('eligibility.summary.holdsPermit', {
     permit: t(`permits.types.${permit.current.type}.withArticle`),
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterDate, openTab, pressButton, skipQuestions } from '../../userActions';
+import { chooseOption, enterDate, openTab, pressButton, skipQuestions } from '../../userActions';
 import {
   addCPermit,
   answerArrival,
@@ -18,6 +18,8 @@ beforeEach(async () => {
   await enterDate('Valid until', '2018-01-08');
   await answerEarlierPermit('B');
   await enterLongAbsence('2018-01-09', '2022-01-08');
+  await pressButton('Reason: Choose');
+  await chooseOption('Moved away');
   await pressButton('Continue');
   await skipQuestions();
 });

@@ -10,6 +10,7 @@ import { useToday } from '../../runtime/useRuntime';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useHasLargeText } from '../useAvailableWidth';
 import { createThemedStyles } from '../useColors';
 import { FieldRow } from './FieldRow';
 import { useFieldContext } from './formContexts';
@@ -25,6 +26,7 @@ interface DateFieldProps {
 export function DateField({ label, isOptional, suggestedDate }: DateFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const { DatePicker } = useNativeComponents();
   const field = useFieldContext<IsoDate | null>();
@@ -38,7 +40,7 @@ export function DateField({ label, isOptional, suggestedDate }: DateFieldProps) 
   }
 
   return (
-    <FieldRow label={label}>
+    <FieldRow label={label} wrap={hasLargeText}>
       <View style={styles.controls}>
         {isOptional && date !== null && (
           <IconButton

@@ -4,11 +4,18 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 import { FieldError } from './FieldError';
 
+interface FieldRowProps {
+  label: string;
+  /** False makes the label wrap, and keeps the control beside it. */
+  wrap?: boolean;
+  children: ReactNode;
+}
+
 /** A row of a `RowGroup`: the label, the control, and the field's error below them. */
-export function FieldRow({ label, children }: { label: string; children: ReactNode }) {
+export function FieldRow({ label, wrap = true, children }: FieldRowProps) {
   return (
     <View>
-      <Row justify="space-between" wrap style={styles.row}>
+      <Row justify="space-between" wrap={wrap} style={styles.row}>
         <Text preset="bodyMedium" style={styles.label}>
           {label}
         </Text>

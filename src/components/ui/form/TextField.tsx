@@ -25,5 +25,5 @@ export function TextField(props: TextFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { flexGrow: 1, flexBasis: 140, minWidth: 140, textAlign: 'right' },
+  input: { flexGrow: 1, flexBasis: 140, minWidth: 140, marginLeft: 8, textAlign: 'right' },
 });

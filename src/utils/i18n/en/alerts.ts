@@ -6,7 +6,7 @@ export const alerts = {
     dailyQuestions: { title: 'Today’s five', subtitle: 'One reminder a day' },
     news: { title: 'News', subtitle: 'New stories in The Local' },
   },
-  reminderTime: 'Reminder time',
+  reminderTime: 'Practice time',
   note: 'Deadlines alert you ahead of time and on the day, at {{time}}. Your phone decides when it checks for news.',
   problems: {
     denied: {
@@ -20,13 +20,13 @@ export const alerts = {
       title: 'Alerts need your permission',
       body: 'Your alerts are on, but this phone hasn’t allowed them yet. None will arrive until it does.',
       action: 'Allow alerts',
-      toast: 'Your alerts need permission on this phone. Allow them under You.',
+      toast: 'Your alerts need permission on this phone. Allow them in the You tab.',
     },
     failed: {
       title: 'We couldn’t update your alerts',
       body: 'Some may be missing or out of date. Your dates are still on the Dashboard.',
       action: 'Try again',
-      toast: 'We couldn’t update your alerts. Try again under You.',
+      toast: 'We couldn’t update your alerts. Try again in the You tab.',
     },
   },
   enableFailed: 'We couldn’t turn on alerts. Try again.',

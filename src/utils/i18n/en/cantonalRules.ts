@@ -5,7 +5,7 @@ export const cantonalRules = {
   language:
     'The canton asks for {{spokenLevel}} spoken and {{writtenLevel}} written, generally in the local language.',
   assistance: 'The canton looks back {{count}} years for social assistance.',
-  dispatchSource: 'Source: Federal Council dispatch of 5 Nov 2025, BBl 2025 3372.',
+  dispatchSource: 'Source: Federal Council dispatch of 5\u00a0Nov\u00a02025, BBl 2025 3372.',
   actSource: 'Source: cantonal law, {{reference}}, as of {{date, date}}.',
   undatedActSource: 'Source: cantonal law, {{reference}}, undated copy.',
   caveat: 'Rules may have changed since, and your commune may add its own. Ask before you file.',
@@ -23,7 +23,7 @@ export const cantonalRules = {
     GL: '5 years in the canton, and the last 3 years in the commune, unbroken.',
     GR: '5 years in the commune, including the last 2. The commune may ask for up to 5 unbroken years, unless you have lived there for more than 12 in total.',
     JU: 'As a rule, the last 2 years in the commune.',
-    LU: '3 of the last 5 years in the commune, and 1 unbroken year just before naturalisation. Our sources conflict: a Federal Council dispatch of 5 Nov 2025 gives 5 years for the canton.',
+    LU: '3 of the last 5 years in the commune, and 1 unbroken year just before naturalisation. Our sources conflict: a Federal Council dispatch of 5\u00a0Nov\u00a02025 gives 5 years for the canton.',
     NE: 'The last 2 years in the canton. This article states no minimum for the commune.',
     NW: 'The last 5 years in the canton and the commune, unbroken. Ages 8 to 18 don’t count twice for this.',
     OW: 'The last 5 years in the canton and the commune, unbroken.',

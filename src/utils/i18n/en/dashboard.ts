@@ -32,7 +32,7 @@ export const dashboard = {
     title: 'Trips',
     none: 'None so far',
     soFar: '{{count, number}} so far',
-    longest: 'longest {{days}}',
+    longest: 'longest\u00a0{{days}}',
     planned: '{{count, number}} planned',
     underWay: 'Abroad since {{date, date}}',
   },
@@ -45,6 +45,10 @@ export const nextStep = {
   replaceDocument: { title: 'Replace an expired document' },
   markRequirement: { body: 'Read what counts, and mark where you stand' },
   meetRequirement: { body: 'You marked this as not met yet' },
+  checkAppealDeadline: {
+    title: 'Check your appeal deadline',
+    body: 'Log the letter with its deadline',
+  },
   applyForPassport: { title: 'Apply for your passport', body: 'Where to go and what it costs' },
   dailyQuestions: {
     title: 'Today’s five',
@@ -88,7 +92,7 @@ export const nextStep = {
   },
   checkEarlyCPermit: {
     title: 'Could you get a C permit now?',
-    body: 'Many people can ask after five years on B',
+    body: 'Some people can ask after five years on B',
   },
   addTrips: { title: 'Add your trips', body: 'Days abroad change your count' },
   confirmYears: {
@@ -99,7 +103,7 @@ export const nextStep = {
 
 export const upcoming = {
   title: 'Upcoming',
-  emptyTitle: 'Nothing in the next {{count}} days',
+  emptyTitle: 'Nothing in the next {{count}}\u00a0days',
   emptyBody: 'Deadlines and trips will appear here',
   residenceComplete: 'Residence complete',
   projection: 'Projection',

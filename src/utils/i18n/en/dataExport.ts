@@ -131,7 +131,7 @@ export const dataExport = {
     },
     notJson: {
       title: 'This file is damaged or not an export',
-      body: 'Its text is cut off or is not valid JSON. Download it again, or choose another copy.',
+      body: 'Its text is cut off or garbled. Download it again, or choose another copy.',
     },
     foreignFormat: {
       title: 'This is not a Passweg export',

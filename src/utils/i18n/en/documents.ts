@@ -8,7 +8,7 @@ export const documents = {
   defaultPhotoName: 'Photo',
   sources: { camera: 'Camera', photos: 'Photos', file: 'File' },
   expiry: {
-    none: 'Added {{date, date}} · no expiry',
+    none: 'Added {{date, date}} · no\u00a0expiry',
     later: 'Valid until {{date, date}}',
     soon: 'Expires {{when}}',
     past: 'Expired on {{date, date}}',

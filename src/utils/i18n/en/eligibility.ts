@@ -9,6 +9,7 @@ export const eligibility = {
   stageDoneLabel: 'Stage {{number}}, done',
   cPermit: {
     ofYears: 'of {{count}}',
+    yearsNeeded: '{{count}} needed',
     progressLabel: '{{duration}} of {{count}} years',
     askFrom: 'You can ask from {{date, date}}. A projection: your migration office decides.',
     canAsk: 'You can ask for it now. Your migration office decides.',
@@ -17,6 +18,7 @@ export const eligibility = {
     earlyPrompt: 'Could you get it after 5 years?',
     earlyMarked: 'You marked the five-year rule',
     heldTitle: 'You hold a C permit',
+    unconfirmedTitle: 'Your C permit',
     heldBody: 'Since {{date, date}}',
     notNeededTitle: 'A C permit is not needed on your route',
     notNeededBody: 'You only need a valid permit',

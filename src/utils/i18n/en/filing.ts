@@ -40,9 +40,10 @@ export const filing = {
   },
   decision: {
     title: 'Decision received',
-    prompt: 'Stops the counter',
+    prompt: 'Enter it once you have the final answer',
+    pendingTitle: 'Decision received?',
     question: 'What was the final decision?',
-    body: 'Log a step on the way, such as the commune’s approval or the federal licence, as a letter.',
+    body: 'Enter only the final decision. Log earlier steps, such as the commune’s approval, as letters.',
     outcomes: { approved: 'Approved', refused: 'Refused' },
     date: 'Decided on',
     remove: 'Remove decision',
@@ -80,7 +81,7 @@ export const filing = {
       tooLate:
         'It is too late for a reminder. The deadline stays on your Dashboard until you have answered.',
       denied: 'Letter saved, but we can’t remind you. Allow notifications for Passweg in Settings.',
-      failed: 'Letter saved, but we couldn’t turn on its reminder. Try again under You.',
+      failed: 'Letter saved, but we couldn’t turn on its reminder. Try again in the You tab.',
     },
     isAnswered: 'I have answered',
     hint: 'Leave “Reply by” empty if the letter needs no reply.',

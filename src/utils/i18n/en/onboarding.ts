@@ -41,7 +41,7 @@ export const onboarding = {
     body: 'We have no permit yet for {{dateRange}}. If it was the same one, renewed, choose it again.',
   },
   longAbsences: {
-    title: 'Have you been away for long since then?',
+    title: 'Have you been away for long since you arrived?',
     body: 'We mean a move away from Switzerland, or one stay abroad of over six months. Add holidays later.',
     no: 'No, only shorter trips',
     yes: 'Yes, I moved away or stayed away',

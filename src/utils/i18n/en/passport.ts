@@ -57,5 +57,5 @@ export const passport = {
   },
   portal: { title: 'Apply for a passport', body: 'Read it on ch.ch' },
   checkedOn:
-    'Model-checked on {{date, date}} against stored copies of ch.ch and other official sources.',
+    'Checked on {{date, date}} by an AI model, against stored copies of ch.ch and other official sources.',
 };

@@ -4,52 +4,55 @@ const languagePapers =
 export const requirements = {
   residence: {
     name: 'Residence',
-    summary: 'You have lived in Switzerland long enough, on permits that count.',
+    summary: 'You must have lived in Switzerland long enough, on permits that count.',
     papers:
       'Residence confirmations from each commune where you have lived, and copies of your permits.',
   },
   cPermit: {
     name: 'C permit',
-    summary: 'You hold a settlement permit on the day you file, and keep it until the decision.',
+    summary:
+      'You must hold a settlement permit on the day you file, and keep it until the decision.',
     papers: 'A copy of both sides of your C permit card.',
   },
   marriage: {
     name: 'Marriage',
-    summary: 'You have been married to your Swiss spouse for three years, and you share your life.',
+    summary:
+      'You must have been married to your Swiss spouse for three years, and share your life.',
     papers:
       'A civil-status document that shows the marriage, and proof of your spouse’s citizenship.',
   },
   languageSpoken: {
     name: 'Speaking',
-    summary: 'You can hold an everyday conversation in a national language.',
+    summary: 'You must be able to hold an everyday conversation in a national language.',
     papers: languagePapers,
   },
   languageWritten: {
     name: 'Writing',
-    summary: 'You can read and write everyday texts in a national language.',
+    summary: 'You must be able to read and write everyday texts in a national language.',
     papers: languagePapers,
   },
   civicsKnowledge: {
     name: 'Knowing Switzerland',
-    summary: 'You know the basics of Swiss geography, history, politics and society.',
+    summary: 'You must know the basics of Swiss geography, history, politics and society.',
     papers:
       'The result of your canton’s test, if it has one. Otherwise you usually show this in an interview.',
   },
   workEducation: {
     name: 'Work or education',
-    summary: 'You can pay for your own life, or you are in education.',
+    summary: 'You must be able to pay for your own life, or be in education.',
     papers:
       'A letter from your employer or school, or your accounts if you are self-employed. Often also a confirmation from the social services.',
   },
   cleanRecord: {
     name: 'Clean record',
-    summary: 'You respect the law, pay what you owe and accept the values of the Constitution.',
+    summary:
+      'You must respect the law, pay what you owe and accept the values of the Constitution.',
     papers:
       'A debt register extract and a confirmation from the tax office. Some offices also ask for a criminal record extract.',
   },
   cantonalResidence: {
     name: 'Years in your canton',
-    summary: 'You have lived long enough in your canton and your commune.',
+    summary: 'You must have lived long enough in your canton and your commune.',
     papers: 'A residence confirmation from your commune that shows the day you moved in.',
   },
 };
@@ -85,7 +88,7 @@ export const requirementRules = {
   },
   familiarity: {
     title: 'It is more than facts',
-    body: 'You also join in social and cultural life, and keep contact with Swiss people.',
+    body: 'You must also join in social and cultural life, and keep contact with Swiss people.',
   },
   knowledgeTest: {
     title: 'There is no national test',
@@ -109,7 +112,7 @@ export const requirementRules = {
   },
   debts: {
     title: 'Debts and taxes',
-    body: 'Wilfully leaving important obligations unpaid bars you. By its manual, the federal authority looks back five years at taxes and debt enforcement. Unpaid, uncontested enforcement above CHF 1,500 is an obstacle.',
+    body: 'Wilfully leaving important obligations unpaid bars you. By its manual, the federal authority looks back five years at taxes and debt enforcement. Unpaid, uncontested enforcement above CHF\u00a01,500 is an obstacle.',
   },
   values: {
     title: 'The values of the Constitution',
@@ -117,11 +120,11 @@ export const requirementRules = {
   },
   familyIntegration: {
     title: 'Your family’s integration',
-    body: 'You support the integration of your spouse or registered partner and your minor children.',
+    body: 'You must support the integration of your spouse or registered partner and your minor children.',
   },
   security: {
     title: 'No threat to security',
-    body: 'You are no threat to Switzerland’s internal or external security.',
+    body: 'You must be no threat to Switzerland’s internal or external security.',
   },
   cantonalMinimum: {
     title: 'Each canton sets two to five years',

@@ -1,11 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Person } from '../../people/person';
 import type { AppDatabase } from '../database';
 import { people } from '../schema/people';
 
-/** The primary person comes first. */
+/** In insertion order, so the primary person comes first whatever the clock said. */
 export function selectPersonRows(database: AppDatabase): Person[] {
-  return database.select().from(people).orderBy(people.createdAt).all();
+  return database
+    .select()
+    .from(people)
+    .orderBy(sql`rowid`)
+    .all();
 }
 
 export function insertPersonRow(database: AppDatabase, person: Person): void {

@@ -1,5 +1,6 @@
 import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { summariseTrips } from '../../utils/trips/summariseTrips';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useEligibility } from '../people/useEligibility';
@@ -25,8 +26,12 @@ export function TripsCard() {
             onPress={() => navigation.navigate('Trips')}
           />
         </Column>
-        <TextButton label={t('trips.add')} onPress={() => navigation.navigate('TripForm')} />
+        <Column style={styles.action}>
+          <TextButton label={t('trips.add')} onPress={() => navigation.navigate('TripForm')} />
+        </Column>
       </Row>
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ action: { maxWidth: '25%' } });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ResidenceAssessment } from '../../utils/eligibility/assessResidence';
 import { listThresholds, type Threshold } from '../../utils/eligibility/listThresholds';
 import { joinDetails } from '../../utils/i18n/joinDetails';
@@ -33,7 +34,9 @@ function ThresholdBar({
         {isMet ? (
           <StatusChip status="met" />
         ) : (
-          <MutedText>{t('residence.thresholds.missing', { count: requiredDays - days })}</MutedText>
+          <MutedText align="right" style={styles.missingDays}>
+            {t('residence.thresholds.missing', { count: requiredDays - days })}
+          </MutedText>
         )}
       </Row>
       <ProgressBar
@@ -70,3 +73,5 @@ export function ThresholdsCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ missingDays: { maxWidth: '45%' } });

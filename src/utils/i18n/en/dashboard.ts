@@ -32,7 +32,7 @@ export const dashboard = {
     title: 'Trips',
     none: 'None so far',
     soFar: '{{count, number}} so far',
-    longest: 'longest\u00a0{{days}}',
+    longest: 'longest {{days}}',
     planned: '{{count, number}} planned',
     underWay: 'Abroad since {{date, date}}',
   },

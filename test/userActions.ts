@@ -5,6 +5,7 @@ import { advanceTime } from './renderApp';
 export async function pressByRole(role, name) {
   await userEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
+  // An onboarding question ignores touches just after it appears.
   if (screen.queryByText('Skip')) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 

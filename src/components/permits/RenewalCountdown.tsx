@@ -24,12 +24,12 @@ interface RenewalProps {
 function RenewalChip({ renewal: { state, window, isDue } }: RenewalProps) {
   const { t } = useTranslation();
   const { permit, today } = useEligibility();
-  if (permit.mayHaveLapsed && !isDue) return <StatusChip status="unknown" />;
   if (state === 'renewalFiled')
     return <Chip tone="info" icon={Hourglass} label={t('permits.renewal.renewalFiled')} />;
   if (state === 'expired' || state === 'deadlinePassed') {
     return <Chip tone="accent" icon={TriangleAlert} label={t(`permits.renewal.${state}`)} />;
   }
+  if (permit.mayHaveLapsed && !isDue) return <StatusChip status="unknown" />;
   if (!window || !isDue)
     return <Chip tone="success" icon={Check} label={t('permits.renewal.valid')} />;
   const count = countDaysBetween(today, window.deadline);

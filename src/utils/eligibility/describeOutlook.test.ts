@@ -29,3 +29,12 @@ test('3,650 days before the tenth anniversary warn against filing', () => {
     /don’t file before 11\sJan\s2027/,
   );
 });
+
+test('a sooner statutory date does not follow the date of a later C permit', () => {
+  const { residence } = buildEligibility({
+    person: { arrivalDate: '2017-01-09' },
+    permits: [buildPermit('F', '2017-01-09'), buildPermit('B', '2021-01-09')],
+    trips: [buildTrip('2026-06-01', '2026-06-20')],
+  });
+  expect(describeOutlook(residence, 'ordinary').statutoryLine).toBeNull();
+});

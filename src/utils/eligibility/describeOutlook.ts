@@ -103,7 +103,9 @@ export function describeOutlook(
   if (route === 'ordinary' && residence.lastRecentRuleDate) {
     lines.push(t('outlook.recentRuleEnds', { date: residence.lastRecentRuleDate }));
   }
-  // "Don't file before" would suggest filing on that date, while the C permit comes later still.
-  const isSuperseded = cPermitDate !== null && progress.statutoryOutlook?.kind === 'later';
+  // After the C permit's line, an earlier statutory date would read as a date to ask or to file.
+  const statutoryKind = progress.statutoryOutlook?.kind;
+  const isSuperseded =
+    cPermitDate !== null && (statutoryKind === 'sooner' || statutoryKind === 'later');
   return { title, lines, statutoryLine: isSuperseded ? null : describeStatutoryDate(progress) };
 }

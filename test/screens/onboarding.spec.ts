@@ -69,3 +69,8 @@ captureScreen('onboarding-filing', EMPTY_APP, async (page) => {
   await skipQuestions(page, 7);
   await chooseOption(page, 'Yes');
 });
+
+captureScreen('onboarding-second-adult', '/you?scenario=counting', async (page) => {
+  await pressButton(page, 'Add a second adult');
+  await pressButton(page, 'Skip');
+});
